@@ -1,0 +1,28 @@
+const TRANSFORMED_PACKAGES = ['lucide-react-native', '@shopify/flash-list'];
+
+/** Screen and adapter tests run once under each platform's preset. */
+function createPlatformProject(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    testMatch: ['<rootDir>/test/{acceptance,adapters,ui}/**/*.test.ts?(x)'],
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    testEnvironment: '<rootDir>/test/support/platformEnvironment.js',
+    resolver: 'react-native-worklets/jest/resolver',
+    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', `(?!(${TRANSFORMED_PACKAGES.join('|')}|`),
+    ),
+  };
+}
+
+const logicProject = {
+  displayName: 'logic',
+  testMatch: ['<rootDir>/test/{config,dev,domain,reliability,services,storage}/**/*.test.ts'],
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [logicProject, createPlatformProject('ios'), createPlatformProject('android')],
+};

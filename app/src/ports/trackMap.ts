@@ -1,0 +1,18 @@
+import type { Coordinates, TrackPoint } from '../domain/geo';
+
+export type MapCircle = Coordinates & { radiusM: number };
+
+/** The map fills its parent and fits all segments, circles and the marker. */
+export type TrackMapProps = {
+  /** One line per segment, with start and end markers. Segments are never joined. */
+  segments: TrackPoint[][];
+  /** The current location or a selected position. */
+  marker?: Coordinates | null;
+  /** Private zones. */
+  circles?: MapCircle[];
+  colors: { track: string; circle: string; outline: string };
+  isDark: boolean;
+  /** Allows panning and zooming. */
+  isInteractive?: boolean;
+  accessibilityLabel: string;
+};
