@@ -1,0 +1,8 @@
+import type { Command } from 'commander';
+
+/** Parses the process arguments and reports a failure as one message, without a stack trace. */
+export function runCommand(command: Command): void {
+  command.parseAsync().catch((error: unknown) => {
+    command.error(`error: ${error instanceof Error ? error.message : String(error)}`);
+  });
+}
