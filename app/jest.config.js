@@ -7,7 +7,8 @@ function createPlatformProject(platform) {
     preset: `jest-expo/${platform}`,
     displayName: platform,
     testMatch: ['<rootDir>/test/{acceptance,adapters,ui}/**/*.test.ts?(x)'],
-    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFiles: ['<rootDir>/test/support/setupLibraryMocks.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setupTests.ts'],
     testEnvironment: '<rootDir>/test/support/platformEnvironment.js',
     resolver: 'react-native-worklets/jest/resolver',
     transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
@@ -20,6 +21,7 @@ function createPlatformProject(platform) {
 const logicProject = {
   displayName: 'logic',
   testMatch: ['<rootDir>/test/{config,dev,domain,reliability,services,storage}/**/*.test.ts'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setupTests.ts'],
 };
 
 module.exports = {
