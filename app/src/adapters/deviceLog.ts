@@ -1,0 +1,3 @@
+export function logError(message: string, error: unknown): void {
+  console.error(message, error);
+}

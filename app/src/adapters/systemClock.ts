@@ -1,0 +1,13 @@
+import type { Clock } from '../ports/clock';
+
+export function createSystemClock(): Clock {
+  return {
+    getNowMs: () => Date.now(),
+    setTimer(callback, delayMs) {
+      const timer = setTimeout(callback, delayMs);
+      return () => clearTimeout(timer);
+    },
+    // React Native's setImmediate is a microtask, which gives input and rendering no turn.
+    yieldToEventLoop: () => new Promise((resolve) => setTimeout(resolve, 0)),
+  };
+}
