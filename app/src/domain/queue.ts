@@ -21,6 +21,8 @@ export type PhotoMetadata = { takenAtMs: number | null; lat: number | null; lon:
 
 export type Photo = QueueFields &
   PhotoMetadata & {
+    /** The library's asset id, or a hash of the original when there is none. */
+    assetKey: string;
     /** Relative to the photo directory, whose absolute path can change on an app update. */
     fileName: string;
     widthPx: number;

@@ -1,15 +1,10 @@
+import type { HttpResponse } from '../domain/requestResult';
+
 export type HttpRequest = {
   url: string;
   headers: Record<string, string>;
   body: Uint8Array<ArrayBuffer>;
   signal: AbortSignal;
-};
-
-export type HttpResponse = {
-  status: number;
-  /** Names are in lower case. */
-  headers: Record<string, string | undefined>;
-  bodyText: string;
 };
 
 export interface HttpClient {

@@ -1,0 +1,130 @@
+import { isWorkoutImportEnabled, type Settings } from '../domain/settings';
+import { DAY_MS, MINUTE_MS } from '../domain/time';
+import { canGainSamples, type SourceWorkout, type Workout } from '../domain/workout';
+import type { SqlExecutor } from '../storage/database';
+import { hasKey, insertKey } from '../storage/deduplicationRepository';
+import { requeueItem } from '../storage/queueRepository';
+import { readSettings, updateSettings } from '../storage/settingsRepository';
+import { findWorkout, listIncompleteWorkouts, saveWorkout } from '../storage/workoutRepository';
+import { generateId, notifyChange, type ServiceContext } from './context';
+import { saveMissingSamples } from './saveWorkoutSamples';
+import { waitWithTimeout } from './timeouts';
+
+/** A health store that never answers would otherwise block every later send cycle. */
+const HEALTH_READ_TIMEOUT_MS = MINUTE_MS;
+
+type ReadCursor = { anchor: string | null; sinceMs: number };
+
+function waitForHealthStore<Result>(context: ServiceContext, read: Promise<Result>) {
+  return waitWithTimeout(context, read, HEALTH_READ_TIMEOUT_MS);
+}
+
+/** Starts over when the look-back reaches further back than the anchor covers. */
+function getReadCursor(settings: Settings, nowMs: number): ReadCursor {
+  const { workoutAnchor, workoutSinceMs, workoutLookbackDays } = settings;
+  const lookbackStartMs = nowMs - workoutLookbackDays * DAY_MS;
+  if (workoutAnchor === null || workoutSinceMs === null || lookbackStartMs < workoutSinceMs) {
+    return { anchor: null, sinceMs: lookbackStartMs };
+  }
+  return { anchor: workoutAnchor, sinceMs: workoutSinceMs };
+}
+
+async function readUnseenWorkouts(
+  context: ServiceContext,
+  sourceIds: string[],
+): Promise<SourceWorkout[]> {
+  const workouts: SourceWorkout[] = [];
+  for (const sourceId of new Set(sourceIds)) {
+    if (!(await hasKey(context.database, 'workouts', sourceId))) {
+      const workout = await waitForHealthStore(context, context.health.readWorkout(sourceId));
+      if (workout !== null) {
+        workouts.push(workout);
+      }
+    }
+  }
+  return workouts;
+}
+
+async function queueWorkout(
+  context: ServiceContext,
+  transaction: SqlExecutor,
+  source: SourceWorkout,
+): Promise<void> {
+  const id = generateId(context);
+  await insertKey(transaction, 'workouts', source.sourceId);
+  await saveWorkout(transaction, id, source, context.clock.getNowMs());
+  const workout = { id, heartRateSampleCount: 0, routeAvailability: 'missing' } as const;
+  await saveMissingSamples(context.clock, transaction, workout, source);
+}
+
+/** Commits each page's workouts together with its anchor. */
+async function importNewWorkouts(context: ServiceContext, cursor: ReadCursor): Promise<void> {
+  const { sinceMs } = cursor;
+  let { anchor } = cursor;
+  let hasMore = true;
+  while (hasMore) {
+    const page = await waitForHealthStore(context, context.health.readChanges({ anchor, sinceMs }));
+    const workouts = await readUnseenWorkouts(context, page.sourceIds);
+    const isCommitted = await context.database.runTransaction(async (transaction) => {
+      if (!isWorkoutImportEnabled(await readSettings(transaction))) {
+        return false;
+      }
+      for (const workout of workouts) {
+        await queueWorkout(context, transaction, workout);
+      }
+      await updateSettings(transaction, { workoutAnchor: page.anchor, workoutSinceMs: sinceMs });
+      return true;
+    });
+    anchor = page.anchor;
+    hasMore = isCommitted && page.hasMore;
+  }
+}
+
+async function refreshWorkout(context: ServiceContext, listed: Workout): Promise<void> {
+  const { clock, database, health } = context;
+  const source = await waitForHealthStore(context, health.readWorkout(listed.sourceId));
+  if (source === null || !canGainSamples(listed, source)) {
+    return;
+  }
+  await database.runTransaction(async (transaction) => {
+    // The user can delete the workout or pause during the read.
+    const workout = await findWorkout(transaction, listed.id);
+    if (workout === null || !isWorkoutImportEnabled(await readSettings(transaction))) {
+      return;
+    }
+    if (await saveMissingSamples(clock, transaction, workout, source)) {
+      await saveWorkout(transaction, workout.id, source, clock.getNowMs());
+      await requeueItem(transaction, 'workouts', workout.id, clock.getNowMs());
+    }
+  });
+}
+
+/**
+ * Queues new workouts, and adds routes and heart rate that arrived late. A failed read is logged
+ * and repeated by the next call. The caller holds `mutexes.cycle`.
+ */
+export async function importWorkouts(context: ServiceContext): Promise<void> {
+  const { clock, database, health, lifecycle } = context;
+  const settings = await readSettings(database);
+  if (!isWorkoutImportEnabled(settings)) {
+    return;
+  }
+  try {
+    const access = await waitForHealthStore(context, health.getAccess());
+    if (access !== 'granted' && access !== 'requested') {
+      return;
+    }
+    const incompleteWorkouts = await listIncompleteWorkouts(database);
+    await importNewWorkouts(context, getReadCursor(settings, clock.getNowMs()));
+    for (const workout of incompleteWorkouts) {
+      await refreshWorkout(context, workout);
+    }
+    notifyChange(context, { lastHealthRead: 'succeeded' });
+  } catch (error) {
+    context.logError('importWorkouts failed', error);
+    // In the background a failure is expected: the phone is locked, or the store allows no read.
+    if (lifecycle.isActive()) {
+      notifyChange(context, { lastHealthRead: 'failed' });
+    }
+  }
+}
