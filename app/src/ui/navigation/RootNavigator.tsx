@@ -1,0 +1,64 @@
+import {
+  DefaultTheme,
+  getFocusedRouteNameFromRoute,
+  NavigationContainer,
+  type Theme as NavigationTheme,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { fontFamilies, typography, type Theme } from '../theme/tokens';
+import { useTheme } from '../theme/useTheme';
+import type { StackParams } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+function buildNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
+  return {
+    dark: isDark,
+    colors: {
+      ...DefaultTheme.colors,
+      primary: colors.accent,
+      background: colors.background,
+      card: colors.surface,
+      text: colors.text,
+      border: colors.divider,
+    },
+    // Each weight is its own font family, so a `fontWeight` would thicken it a second time.
+    fonts: {
+      regular: { fontFamily: fontFamilies.regular, fontWeight: 'normal' },
+      medium: { fontFamily: fontFamilies.medium, fontWeight: 'normal' },
+      bold: { fontFamily: fontFamilies.semibold, fontWeight: 'normal' },
+      heavy: { fontFamily: fontFamilies.bold, fontWeight: 'normal' },
+    },
+  };
+}
+
+export function RootNavigator() {
+  const theme = useTheme();
+  const { colors } = theme;
+  const { fontFamily, fontSize } = typography.section;
+  return (
+    <NavigationContainer theme={buildNavigationTheme(theme)}>
+      <Stack.Navigator
+        screenOptions={{
+          headerStyle: { backgroundColor: colors.background },
+          headerShadowVisible: false,
+          headerTintColor: colors.accent,
+          headerTitleAlign: 'center',
+          headerTitleStyle: { fontFamily, fontSize, color: colors.text },
+        }}
+      >
+        <Stack.Screen
+          name="Tabs"
+          component={TabNavigator}
+          options={({ route }) => ({
+            headerShown: false,
+            // The back button of a pushed screen shows this title.
+            title: getFocusedRouteNameFromRoute(route) ?? 'Status',
+          })}
+        />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../components/Screen';
+
+export function StatusScreen() {
+  return <Screen title="Status" />;
+}

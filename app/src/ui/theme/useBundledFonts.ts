@@ -1,0 +1,20 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { useFonts } from 'expo-font';
+
+import { fontFamilies } from './tokens';
+
+const FONT_SOURCES = {
+  [fontFamilies.regular]: Inter_400Regular,
+  [fontFamilies.medium]: Inter_500Medium,
+  [fontFamilies.semibold]: Inter_600SemiBold,
+  [fontFamilies.bold]: Inter_700Bold,
+};
+
+/** Returns true once loading has ended. After a failure the system font takes over. */
+export function useBundledFonts(): boolean {
+  const [isLoaded, error] = useFonts(FONT_SOURCES);
+  return isLoaded || error !== null;
+}
