@@ -63,6 +63,12 @@ export function addContractRoutes(scope: FastifyInstance, database: Database): v
   // Fastify's own parsers refuse the zero-length body of the connection test.
   scope.removeAllContentTypeParsers();
   scope.addContentTypeParser('*', { parseAs: 'buffer' }, decodeBody);
+  scope.addHook('onRequest', async ({ raw }) => {
+    // Fastify refuses a malformed Content-Type before it calls any parser.
+    if (raw.headers['content-length'] === '0') {
+      delete raw.headers['content-type'];
+    }
+  });
 
   for (const { path, bodyLimit, storeBody } of ROUTES) {
     scope.post<{ Body: Buffer | undefined }>(path, { bodyLimit }, async (request, reply) => {
