@@ -1,5 +1,6 @@
 import type { ItemKind } from '../../src/domain/queue';
-import type { HttpClient, HttpRequest, HttpResponse } from '../../src/ports/httpClient';
+import type { HttpResponse } from '../../src/domain/requestResult';
+import type { HttpClient, HttpRequest } from '../../src/ports/httpClient';
 import type { FakeClock } from './fakeClock';
 
 export type FakeReply =

@@ -1,4 +1,5 @@
-import type { HttpClient, HttpResponse } from '../ports/httpClient';
+import type { HttpResponse } from '../domain/requestResult';
+import type { HttpClient } from '../ports/httpClient';
 
 /** A compressed body can have a positive Content-Length and still decode to an empty string. */
 function isBodyMissing({ headers, bodyText }: HttpResponse): boolean {
