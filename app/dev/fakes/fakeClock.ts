@@ -1,10 +1,5 @@
 import type { Clock } from '../../src/ports/clock';
 
-export const SECOND_MS = 1000;
-export const MINUTE_MS = 60 * SECOND_MS;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
-
 /** 09:41 in the local time zone, so that "today" covers the same data in every zone. */
 export const DEFAULT_START_TIME_MS = new Date(2026, 5, 16, 9, 41).getTime();
 

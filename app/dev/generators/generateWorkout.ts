@@ -1,6 +1,6 @@
 import type { Coordinates, TrackPoint } from '../../src/domain/geo';
 import type { HeartRateSample, SourceWorkout } from '../../src/domain/workout';
-import { MINUTE_MS } from '../fakes/fakeClock';
+import { MINUTE_MS } from '../../src/domain/time';
 import { generateTrack, SPEEDS_MPS } from './generateTrack';
 import { createRandom } from './random';
 

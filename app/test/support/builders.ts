@@ -1,9 +1,9 @@
-import { DEFAULT_START_TIME_MS, HOUR_MS } from '../../dev/fakes/fakeClock';
+import { DEFAULT_START_TIME_MS } from '../../dev/fakes/fakeClock';
 import { generateWorkout, type WorkoutOptions } from '../../dev/generators/generateWorkout';
 import { offsetCoordinates, ORIGIN } from '../../dev/generators/offsetCoordinates';
 import type { Fix } from '../../src/domain/fix';
+import { HOUR_MS } from '../../src/domain/time';
 
-export { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../dev/fakes/fakeClock';
 export { buildLibraryPhoto, buildLibraryPhotos } from '../../dev/fakes/fakePhotoSource';
 export { ORIGIN };
 
