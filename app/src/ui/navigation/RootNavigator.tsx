@@ -6,6 +6,8 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { SendLogScreen } from '../sendLog/SendLogScreen';
+import { TodayMapScreen } from '../status/TodayMapScreen';
 import { fontFamilies, typography, type Theme } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import type { StackParams } from './routes';
@@ -58,6 +60,8 @@ export function RootNavigator() {
             title: getFocusedRouteNameFromRoute(route) ?? 'Status',
           })}
         />
+        <Stack.Screen name="TodayMap" component={TodayMapScreen} options={{ title: 'Today' }} />
+        <Stack.Screen name="SendLog" component={SendLogScreen} options={{ title: 'Send log' }} />
       </Stack.Navigator>
     </NavigationContainer>
   );
