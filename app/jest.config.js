@@ -1,4 +1,4 @@
-const TRANSFORMED_PACKAGES = ['lucide-react-native', '@shopify/flash-list'];
+const TRANSFORMED_PACKAGES = ['lucide-react-native', '@shopify/flash-list', 'uuid', 'standard-navigation'];
 
 /** Screen and adapter tests run once under each platform's preset. */
 function createPlatformProject(platform) {

@@ -31,6 +31,8 @@ export async function createPhonePage(
     timezoneId: 'Europe/Vienna',
     reducedMotion: 'reduce',
   });
+  // Metro would reload the page through its WebSocket whenever a source file changes.
+  await page.routeWebSocket(/\/(hot|message)/, () => {});
   const errorMessages: string[] = [];
   const requestUrls: string[] = [];
   page.on('pageerror', (error) => errorMessages.push(error.message));
