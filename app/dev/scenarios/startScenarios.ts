@@ -1,4 +1,7 @@
+import { NewerDatabaseError, SCHEMA_VERSION } from '../../src/storage/migrateDatabase';
+import { pairServer, recordTrack } from '../seeding/seedData';
 import type { Scenario } from './scenario';
+import { waitForText } from './steps';
 
 export const START_SCENARIOS: Scenario[] = [
   {
@@ -8,6 +11,24 @@ export const START_SCENARIOS: Scenario[] = [
   },
   {
     name: 'start-database-error',
+    hasNarrowScreenshot: true,
     ports: { openConnection: () => Promise.reject(new Error('unable to open database file')) },
+  },
+  {
+    name: 'start-newer-database',
+    ports: { openConnection: () => Promise.reject(new NewerDatabaseError(SCHEMA_VERSION + 1)) },
+  },
+  {
+    name: 'start-render-error',
+    async seed(app) {
+      await pairServer(app);
+      await recordTrack(app, 5);
+    },
+    uiPorts: {
+      TrackMap() {
+        throw new Error('The map view failed to render');
+      },
+    },
+    steps: [waitForText('This screen stopped working')],
   },
 ];
