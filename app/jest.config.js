@@ -1,4 +1,9 @@
-const TRANSFORMED_PACKAGES = ['lucide-react-native', '@shopify/flash-list', 'uuid', 'standard-navigation'];
+const TRANSFORMED_PACKAGES = [
+  'lucide-react-native',
+  '@shopify/flash-list',
+  'uuid',
+  'standard-navigation',
+];
 
 /** Screen and adapter tests run once under each platform's preset. */
 function createPlatformProject(platform) {

@@ -23,7 +23,9 @@ async function inspectPhotos(filePaths: string[]): Promise<void> {
 
 runCommand(
   new Command('inspect:photo')
-    .description('Prints the takenAt, lat and lon that the app would queue, one JSON line per file.')
+    .description(
+      'Prints the takenAt, lat and lon that the app would queue, one JSON line per file.',
+    )
     .argument('<files...>', 'JPEG, HEIC or PNG files')
     .action(inspectPhotos),
 );

@@ -5,7 +5,9 @@ import { createRandom, type Random } from './random';
 
 export const SPEEDS_MPS = { walking: 1.4, running: 3, cycling: 5, driving: 13 };
 
-const STREET_LENGTH_RANGE_M = [180, 750] as const;
+const STREET_LENGTH_RANGE_M = [250, 900] as const;
+// A repeated value is chosen more often.
+const STREET_OFFSETS_DEGREES = [-90, -45, -45, 0, 45, 45, 90];
 const CORNER_SPEED_FACTOR = 0.55;
 const LOCATION_NOISE_M = 1.5;
 
@@ -22,15 +24,17 @@ export type TrackOptions = {
   seed?: number;
 };
 
-/** Alternates between the two axes of a street grid, with an occasional detour. */
-function planStreet(streetIndex: number, overallBearingDegrees: number, random: Random) {
-  const side = streetIndex % 2 === 0 ? 1 : -1;
-  const isDetour = random.getNumber(0, 1) < 0.25;
-  const turnDegrees = side * ((isDetour ? 105 : 42) + random.getNumber(-12, 12));
+/** Turns by 45° or 90° on a street grid, and stays within 90° of the overall direction. */
+function planStreet(previousOffsetDegrees: number, overallBearingDegrees: number, random: Random) {
+  const offsets = STREET_OFFSETS_DEGREES.filter((offset) =>
+    [45, 90].includes(Math.abs(offset - previousOffsetDegrees)),
+  );
+  const offsetDegrees = offsets[Math.floor(random.getNumber(0, offsets.length))] ?? 0;
   return {
-    bearingDegrees: overallBearingDegrees + turnDegrees,
-    remainingM: random.getNumber(...STREET_LENGTH_RANGE_M) * (isDetour ? 0.6 : 1),
-    curvatureDegreesPerM: random.getNumber(-0.035, 0.035),
+    offsetDegrees,
+    bearingDegrees: overallBearingDegrees + offsetDegrees + random.getNumber(-6, 6),
+    remainingM: random.getNumber(...STREET_LENGTH_RANGE_M),
+    curvatureDegreesPerM: random.getNumber(-0.02, 0.02),
   };
 }
 
@@ -46,8 +50,7 @@ export function generateTrack({
 }: TrackOptions): ValidFix[] {
   const random = createRandom(seed);
   const fixes: ValidFix[] = [];
-  let streetIndex = 0;
-  let street = planStreet(streetIndex, bearingDegrees, random);
+  let street = planStreet(0, bearingDegrees, random);
   let coordinates = start;
   let elapsedMs = 0;
   let speedFactor = CORNER_SPEED_FACTOR;
@@ -62,8 +65,7 @@ export function generateTrack({
       speedMps: speedMps * speedFactor,
     });
     if (street.remainingM <= 0) {
-      streetIndex += 1;
-      street = planStreet(streetIndex, bearingDegrees, random);
+      street = planStreet(street.offsetDegrees, bearingDegrees, random);
       speedFactor = CORNER_SPEED_FACTOR;
     }
     street.remainingM -= stepM;

@@ -101,6 +101,14 @@ async function waitForIdleDom(): Promise<void> {
   observer.disconnect();
 }
 
+/** The browser takes a scripted click for keyboard use, and draws a ring that no tap would. */
+function hideFocusRingUntilKeyPress(): void {
+  const style = document.createElement('style');
+  style.textContent = ':focus-visible { outline: none !important; }';
+  document.head.append(style);
+  window.addEventListener('keydown', (event) => event.isTrusted && style.remove());
+}
+
 async function performStep(step: Step, loadApp: () => Promise<ScenarioApp>): Promise<unknown> {
   switch (step.kind) {
     case 'press':
@@ -128,6 +136,7 @@ export async function performSteps({ scenario, device, loadApp }: ScenarioRun): 
       throw new Error(`The app still shows the splash screen after ${STEP_TIMEOUT_MS} ms`);
     }
   });
+  hideFocusRingUntilKeyPress();
   for (const [index, step] of steps.entries()) {
     await performStep(step, loadApp).catch((error: unknown) => {
       const description = Object.values(step).filter(Boolean).map(String).join(' ');

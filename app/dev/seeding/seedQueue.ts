@@ -1,0 +1,33 @@
+/** Brings queued items into their states through real send cycles, for scenarios. */
+import { sendNow } from '../../src/services/sendNow';
+import type { FakeReply } from '../fakes/fakeHttpClient';
+import type { ScenarioApp } from '../scenarios/scenario';
+import { pairServer, setMode } from './seedData';
+
+/** Manual mode keeps the items in the queue when the app opens. */
+export async function pairInManualMode(app: ScenarioApp): Promise<void> {
+  await setMode(app, 'manual');
+  await pairServer(app);
+}
+
+/** Sends the pending items to a server that answers every request with `reply`. */
+export async function sendWithReply(app: ScenarioApp, reply: FakeReply): Promise<void> {
+  app.server.reply(reply);
+  await sendNow(app.context);
+  app.server.reply(204);
+}
+
+/** Leaves the next pending item or batch in `sending`. */
+export async function startHangingSend({ context, server }: ScenarioApp): Promise<void> {
+  const requestCount = server.requests.length;
+  server.reply('hang');
+  void sendNow(context);
+  while (server.requests.length === requestCount) {
+    await context.clock.yieldToEventLoop();
+  }
+}
+
+/** Makes every later read of `table` fail, as a damaged database file would. */
+export async function hideTable({ context }: ScenarioApp, table: string): Promise<void> {
+  await context.database.execute(`ALTER TABLE ${table} RENAME TO hidden_${table}`);
+}
