@@ -55,9 +55,6 @@ export function createAndroidPhotoPicker(lifecycle: AppLifecycle): PhotoPicker {
     requestAccess,
 
     async pickPhotos() {
-      if ((await getAccess()) === 'undetermined') {
-        await requestAccess();
-      }
       const files = await pickImageFiles(lifecycle);
       return files.map(({ uri }) => ({ uri, assetId: null }));
     },

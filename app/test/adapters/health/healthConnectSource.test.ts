@@ -12,7 +12,7 @@ import {
 } from '../support/healthConnectRecords';
 
 jest.mock('react-native-health-connect');
-jest.mock('expo-sqlite/kv-store', () => require('../support/kvStoreMock'));
+jest.mock('expo-sqlite/kv-store', () => jest.requireActual('../support/kvStoreMock'));
 
 const { SDK_AVAILABLE, SDK_UNAVAILABLE_PROVIDER_UPDATE_REQUIRED } =
   HealthConnect.SdkAvailabilityStatus;

@@ -7,14 +7,15 @@ import { createExpoPhotoFiles } from '../../../src/adapters/photos/expoPhotoFile
 import { createExpoPhotoSource } from '../../../src/adapters/photos/expoPhotoSource';
 import { createIosPhotoPicker } from '../../../src/adapters/photos/iosPhotoPicker';
 
-jest.mock('expo-sqlite/kv-store', () => require('../support/kvStoreMock'));
+jest.mock('expo-sqlite/kv-store', () => jest.requireActual('../support/kvStoreMock'));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
 }));
 jest.mock('expo-crypto', () => ({
   CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
-  digest: (algorithm, data) => require('node:crypto').webcrypto.subtle.digest(algorithm, data),
+  digest: (algorithm, data) =>
+    jest.requireActual('node:crypto').webcrypto.subtle.digest(algorithm, data),
 }));
 
 const COPY_OPTIONS = { fileName: 'copy.jpg', maxEdgePx: 1280, jpegQuality: 0.7 };
