@@ -43,7 +43,6 @@ function ScreenFrame({ title, footer, renderScroller }: ScreenFrameProps) {
       { paddingBottom: spacing.xLarge + (footer ? 0 : bottomInset) },
     ],
     keyboardShouldPersistTaps: 'handled',
-    automaticallyAdjustKeyboardInsets: true,
     scrollEventThrottle: 32,
     onScroll: ({ nativeEvent }) =>
       setIsTitleCollapsed(nativeEvent.contentOffset.y > TITLE_COLLAPSE_OFFSET),
@@ -73,15 +72,34 @@ function ScreenFrame({ title, footer, renderScroller }: ScreenFrameProps) {
   );
 }
 
-type ScreenProps = FrameProps & { children?: ReactNode; scrollRef?: Ref<ScrollView> };
+type ScreenProps = FrameProps & {
+  children?: ReactNode;
+  scrollRef?: Ref<ScrollView>;
+  onScroll?: ScrollViewProps['onScroll'];
+  onViewportLayout?: ScrollViewProps['onLayout'];
+};
 
 /** Scrolls its children and puts an even gap between them. */
-export function Screen({ children, scrollRef, ...frameProps }: ScreenProps) {
+export function Screen({
+  children,
+  scrollRef,
+  onScroll,
+  onViewportLayout,
+  ...frameProps
+}: ScreenProps) {
   return (
     <ScreenFrame
       {...frameProps}
       renderScroller={(scrollProps, largeTitle) => (
-        <ScrollView {...scrollProps} ref={scrollRef}>
+        <ScrollView
+          {...scrollProps}
+          ref={scrollRef}
+          onLayout={onViewportLayout}
+          onScroll={(event) => {
+            scrollProps.onScroll?.(event);
+            onScroll?.(event);
+          }}
+        >
           <View style={[styles.stack, styles.growing]}>
             {largeTitle}
             {children}
