@@ -1,4 +1,5 @@
 /** Stores data through the app's own services, for scenarios and tests. */
+import type { ExtraHeader } from '../../src/domain/credentials';
 import type { ValidFix } from '../../src/domain/fix';
 import type { Mode } from '../../src/domain/settings';
 import { HOUR_MS, SECOND_MS } from '../../src/domain/time';
@@ -19,6 +20,11 @@ export const EXAMPLE_SERVER_URL = 'https://trips.example.org';
 /** The token of the development server. */
 export const DEV_TOKEN = 'dev-token-0123456789abcdef0123456789';
 
+export const EXAMPLE_HEADERS: ExtraHeader[] = [
+  { name: 'CF-Access-Client-Id', value: 'example-client-id.access' },
+  { name: 'CF-Access-Client-Secret', value: 'example-client-secret' },
+];
+
 // Exceeds the location noise of two consecutive generated fixes.
 const STEP_MARGIN_M = 6;
 
@@ -36,8 +42,9 @@ export async function pairServer(
   app: SimulatedApp,
   serverUrl = EXAMPLE_SERVER_URL,
   token = DEV_TOKEN,
+  extraHeaders: ExtraHeader[] = [],
 ): Promise<void> {
-  await saveServer(app.context, { serverUrl, token, extraHeaders: [] });
+  await saveServer(app.context, { serverUrl, token, extraHeaders });
   await waitForIdle(app);
 }
 

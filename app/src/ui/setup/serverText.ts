@@ -1,0 +1,13 @@
+export const UNENCRYPTED_WARNING =
+  'With http, others on the same network can read your token and your trips. Use it only on a network you trust.';
+
+/** Keeps the port and the path, which can tell two servers apart. */
+export function formatServerAddress(serverUrl: string): string {
+  return serverUrl.replace(/^https?:\/\//, '');
+}
+
+export function describeRemovedHeaders(removedCount: number): string {
+  return removedCount === 1
+    ? 'The extra header of the previous server was removed.'
+    : `The ${removedCount}\u00a0extra headers of the previous server were removed.`;
+}
