@@ -4,7 +4,7 @@ import type pg from 'pg';
 import type { TimeRange } from '../export/timeRange.ts';
 import type { Queryable } from './database.ts';
 
-const PAGE_ROW_COUNT = 1000;
+const PAGE_ROW_COUNT = 500;
 
 /** A route point shows the latest heart-rate sample that is at most this old. */
 const MAX_HEART_RATE_AGE = '30 seconds';
@@ -109,13 +109,16 @@ export function createExportReader(transaction: Queryable, range: TimeRange) {
     cursorCount += 1;
     const cursorName = `export_${cursorCount}`;
     await transaction.queryRows(`DECLARE ${cursorName} NO SCROLL CURSOR FOR ${sql}`, parameters);
-    let rows: Row[];
+    let rowCount: number;
     do {
-      rows = await transaction.queryRows<Row>(`FETCH ${PAGE_ROW_COUNT} FROM ${cursorName}`);
-      if (rows.length > 0) {
-        yield rows;
+      const rows = await transaction.queryRows<Row>(`FETCH ${PAGE_ROW_COUNT} FROM ${cursorName}`);
+      rowCount = rows.length;
+      if (rowCount > 0) {
+        // pg's array stays reachable until a major garbage collection. Moving the rows out of it
+        // lets minor collections free them.
+        yield rows.splice(0);
       }
-    } while (rows.length === PAGE_ROW_COUNT);
+    } while (rowCount === PAGE_ROW_COUNT);
     await transaction.queryRows(`CLOSE ${cursorName}`);
   }
 

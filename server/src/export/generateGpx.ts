@@ -20,7 +20,8 @@ function escapeText(text: string): string {
 }
 
 function formatDecimal(value: number): string {
-  const text = String(value);
+  // `String(value)` caches its results in V8's old generation, which grows a long export's memory.
+  const text = JSON.stringify(value);
   return text.includes('e') ? decimalFormat.format(value) : text;
 }
 

@@ -8,6 +8,7 @@ import {
   workoutBodySchema,
 } from '@trip-recorder/contract';
 import type { FastifyInstance } from 'fastify';
+import { z } from 'zod';
 
 import { checkDatabase, type Database } from '../database/database.ts';
 import { insertPhoto } from '../database/photoRepository.ts';
@@ -22,10 +23,12 @@ import { getPartBytes, parseMultipart } from '../http/parseMultipart.ts';
 const MULTIPART_OVERHEAD_BYTES = 64 * 1024;
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 
+const compiledPositionsSchema = z.compile(positionsBodySchema, { strict: true });
+
 type StoreBody = (database: Database, body: Buffer, contentType?: string) => Promise<void>;
 
 const storePositions: StoreBody = async (database, body) => {
-  const { positions } = parseInput(positionsBodySchema, parseJson(body, 'body'), 'body');
+  const { positions } = parseInput(compiledPositionsSchema, parseJson(body, 'body'), 'body');
   await insertPositions(database, positions);
 };
 

@@ -23,9 +23,13 @@ export async function runScript(...parameters: Parameters<typeof spawnScript>) {
 }
 
 /** Starts the production server on a free port, and resolves once it listens. */
-export async function spawnServer(databaseUrl: string, apiToken: string) {
+export async function spawnServer(
+  databaseUrl: string,
+  apiToken: string,
+  entryPath = 'src/main.ts',
+) {
   const environment = { DATABASE_URL: databaseUrl, API_TOKEN: apiToken, HOST: '', PORT: '0' };
-  const child = spawnScript('src/main.ts', environment);
+  const child = spawnScript(entryPath, environment);
   const exitCode = once(child, 'exit').then(([code]) => code as number | null);
   const stderr = text(child.stderr);
   const logLines = createInterface({ input: child.stdout });
