@@ -35,6 +35,8 @@ export function createSqlJsStorage(initialBytes?: Uint8Array) {
   /** Rolls back an open transaction and makes the connection's later calls reject. */
   function closeConnection(): void {
     if (openDatabase !== null) {
+      // ROLLBACK fails outside a transaction, and SAVEPOINT opens one when there is none.
+      openDatabase.exec('SAVEPOINT closing; ROLLBACK');
       fileBytes = openDatabase.export();
       openDatabase.close();
       openDatabase = null;

@@ -16,6 +16,8 @@ export type RequestResult =
   | { kind: 'timeout' }
   | { kind: 'network_error'; cause: NetworkErrorCause };
 
+const MAX_TARGET_LENGTH = 100;
+
 const HTML_TAG_PATTERN =
   /<(!doctype\s+html|html|head|body|meta|title|script|style|iframe|form|div|h1|p|br|a|b)[\s/>]/i;
 
@@ -60,10 +62,11 @@ export function classifyNetworkError(errorText: string): NetworkErrorCause {
   return 'connection';
 }
 
-/** Leaves out the query, where login pages put session secrets. */
-function describeRedirect(location: string | undefined): string {
-  const target = location?.split(/[?#]/)[0]?.replace(/\/\/[^/]*@/, '//');
-  return target ? `Redirected to ${target.slice(0, 100)}` : 'Redirected to another address';
+/** Names the host, or the path of a relative target. The query can hold a session's secrets. */
+function describeRedirect(location = ''): string {
+  const [address = ''] = location.split(/[?#]/);
+  const host = /^(?:https?:)?\/\/(?:[^/]*@)?([^/]+)/i.exec(address)?.[1];
+  return `Redirected to ${(host ?? address).slice(0, MAX_TARGET_LENGTH) || 'another address'}`;
 }
 
 function describeResponse({ status, headers, bodyText }: HttpResponse): string {

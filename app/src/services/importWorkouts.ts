@@ -8,7 +8,7 @@ import { readSettings, updateSettings } from '../storage/settingsRepository';
 import { findWorkout, listIncompleteWorkouts, saveWorkout } from '../storage/workoutRepository';
 import { generateId, notifyChange, type ServiceContext } from './context';
 import { saveMissingSamples } from './saveWorkoutSamples';
-import { waitWithTimeout } from './timeouts';
+import { TimeoutError, waitWithTimeout } from './timeouts';
 
 /** A health store that never answers would otherwise block every later send cycle. */
 const HEALTH_READ_TIMEOUT_MS = MINUTE_MS;
@@ -99,6 +99,20 @@ async function refreshWorkout(context: ServiceContext, listed: Workout): Promise
   });
 }
 
+/** One unreadable workout does not stop the others; a store that has stopped answering does. */
+async function refreshWorkouts(context: ServiceContext, workouts: Workout[]): Promise<void> {
+  for (const workout of workouts) {
+    try {
+      await refreshWorkout(context, workout);
+    } catch (error) {
+      if (error instanceof TimeoutError) {
+        throw error;
+      }
+      context.logError(`refreshWorkout failed for id ${workout.id}`, error);
+    }
+  }
+}
+
 /**
  * Queues new workouts, and adds routes and heart rate that arrived late. A failed read is logged
  * and repeated by the next call. The caller holds `mutexes.cycle`.
@@ -116,9 +130,7 @@ export async function importWorkouts(context: ServiceContext): Promise<void> {
     }
     const incompleteWorkouts = await listIncompleteWorkouts(database);
     await importNewWorkouts(context, getReadCursor(settings, clock.getNowMs()));
-    for (const workout of incompleteWorkouts) {
-      await refreshWorkout(context, workout);
-    }
+    await refreshWorkouts(context, incompleteWorkouts);
     notifyChange(context, { lastHealthRead: 'succeeded' });
   } catch (error) {
     context.logError('importWorkouts failed', error);
