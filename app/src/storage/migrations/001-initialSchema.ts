@@ -93,6 +93,7 @@ export const INITIAL_SCHEMA = `
     max_bpm INTEGER
   );
   CREATE INDEX workouts_by_state ON workouts (state, attempt_count, start_ms);
+  CREATE INDEX workouts_waiting ON workouts (start_ms) WHERE state <> 'sent';
   ${buildQueueObjects('workouts')}
 
   CREATE TABLE workout_samples (
