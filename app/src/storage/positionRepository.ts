@@ -124,6 +124,20 @@ export async function hasPositionInState(
   return row !== null;
 }
 
+/** The reason of the oldest failed position of `range`, or null when none failed. */
+export async function findFailureReason(
+  database: SqlExecutor,
+  { startMs, endMs }: TimeRange,
+): Promise<string | null> {
+  const row = await queryFirstRow<{ last_error: string | null }>(
+    database,
+    `SELECT last_error FROM positions WHERE state = 'failed' AND recorded_at_ms BETWEEN ? AND ?
+     ORDER BY recorded_at_ms LIMIT 1`,
+    [startMs, endMs],
+  );
+  return row?.last_error ?? null;
+}
+
 export async function resetFailedPositions(database: SqlExecutor, range: TimeRange) {
   await database.execute(
     `UPDATE positions SET state = 'pending', last_error = NULL
