@@ -11,8 +11,17 @@ export function isSameDay(leftMs: number, rightMs: number): boolean {
   return dayjs(leftMs).isSame(rightMs, 'day');
 }
 
-export function formatClockTime(timeMs: number, locale: LocalePreferences): string {
-  return dayjs(timeMs).format(locale.uses24HourClock ? 'HH:mm' : `h:mm${NO_BREAK_SPACE}A`);
+type TimePrecision = 'minute' | 'second';
+
+export function formatClockTime(
+  timeMs: number,
+  locale: LocalePreferences,
+  precision: TimePrecision = 'minute',
+): string {
+  const tail = precision === 'second' ? 'mm:ss' : 'mm';
+  return dayjs(timeMs).format(
+    locale.uses24HourClock ? `HH:${tail}` : `h:${tail}${NO_BREAK_SPACE}A`,
+  );
 }
 
 export function formatTimeRange(startMs: number, endMs: number, locale: LocalePreferences): string {
@@ -51,9 +60,14 @@ export function formatDay(timeMs: number, nowMs: number, locale: LocalePreferenc
 }
 
 /** "Today 08:52" or "8 Jan, 08:52". */
-export function formatDayAndTime(timeMs: number, nowMs: number, locale: LocalePreferences): string {
+export function formatDayAndTime(
+  timeMs: number,
+  nowMs: number,
+  locale: LocalePreferences,
+  precision: TimePrecision = 'minute',
+): string {
   const day = getRelativeDayName(timeMs, nowMs) ?? `${formatDate(timeMs, nowMs, locale, 'MMM')},`;
-  return `${day} ${formatClockTime(timeMs, locale)}`;
+  return `${day} ${formatClockTime(timeMs, locale, precision)}`;
 }
 
 /** Continues a sentence: "just now", "12 minutes ago", "in 5 minutes", "yesterday at 18:20". */
