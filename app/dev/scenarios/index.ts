@@ -1,5 +1,6 @@
 import { DETAIL_SCENARIOS } from './detailScenarios';
 import { LIVE_SCENARIOS } from './liveScenarios';
+import { PAIRING_SCENARIOS } from './pairingScenarios';
 import { PHOTOS_SCENARIOS } from './photosScenarios';
 import { QUEUE_SCENARIOS } from './queueScenarios';
 import type { Scenario } from './scenario';
@@ -8,6 +9,7 @@ import { SETUP_SCENARIOS } from './setupScenarios';
 import { START_SCENARIOS } from './startScenarios';
 import { STATUS_SCENARIOS } from './statusScenarios';
 import { TRIP_SCENARIOS } from './tripScenarios';
+import { ZONE_SCENARIOS } from './zoneScenarios';
 
 export const SCENARIOS: Scenario[] = [
   ...LIVE_SCENARIOS,
@@ -18,5 +20,7 @@ export const SCENARIOS: Scenario[] = [
   ...DETAIL_SCENARIOS,
   ...PHOTOS_SCENARIOS,
   ...SETUP_SCENARIOS,
+  ...ZONE_SCENARIOS,
+  ...PAIRING_SCENARIOS,
   ...START_SCENARIOS,
 ];

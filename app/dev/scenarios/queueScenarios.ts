@@ -1,24 +1,89 @@
+import { DAY_MS, HOUR_MS } from '../../src/domain/time';
+import { buildLibraryPhoto } from '../fakes/fakePhotoSource';
+import { SPEEDS_MPS } from '../generators/generateTrack';
 import { insertPositionBacklog } from '../seeding/insertPositionBacklog';
-import { addPhotos, addWorkout, pairServer, recordTrack, setMode } from '../seeding/seedData';
-import type { Scenario } from './scenario';
-import { openTab } from './steps';
+import { addPhotos, addWorkout, recordTrack } from '../seeding/seedData';
+import { hideTable, pairInManualMode, sendWithReply, startHangingSend } from '../seeding/seedQueue';
+import type { Scenario, ScenarioApp } from './scenario';
+import { openTab, press, runAction, swipeLeft, waitForText, type Step } from './steps';
 
-export const QUEUE_SCENARIOS: Scenario[] = [
-  {
-    name: 'queue-mixed',
+const ACTIVITIES = [
+  { activityType: 'running', durationMinutes: 34, speedMps: SPEEDS_MPS.running },
+  { activityType: 'cycling', durationMinutes: 72, speedMps: SPEEDS_MPS.cycling },
+  { activityType: 'strength_training', durationMinutes: 45, distanceM: null, route: [] },
+  { activityType: 'hiking', durationMinutes: 300, speedMps: SPEEDS_MPS.walking },
+  { activityType: 'swimming', durationMinutes: 40, distanceM: 1500, route: [] },
+  { activityType: 'walking', durationMinutes: 26, speedMps: SPEEDS_MPS.walking },
+];
+
+const SWIPE_AND_DELETE_STEPS = [swipeLeft(/^Today 09:40/), press('Delete')];
+
+async function seedMixedQueue(app: ScenarioApp): Promise<void> {
+  await recordTrack(app, 42);
+  await addWorkout(app);
+  await addPhotos(app, [buildLibraryPhoto(1), buildLibraryPhoto(0)]);
+}
+
+async function seedLongLists(app: ScenarioApp): Promise<void> {
+  const nowMs = app.device.clock.getNowMs();
+  for (const [index, activity] of [...ACTIVITIES, ...ACTIVITIES].entries()) {
+    const endMs = nowMs - index * DAY_MS - (1 + (index % 3)) * HOUR_MS;
+    await addWorkout(app, { ...activity, endMs, sampleCount: 12 });
+  }
+  await addPhotos(app, 10);
+}
+
+function buildQueueScenario(
+  name: string,
+  seed: (app: ScenarioApp) => Promise<unknown>,
+  steps: Step[] = [],
+): Scenario {
+  return {
+    name: `queue-${name}`,
     hasNarrowScreenshot: true,
     async seed(app) {
-      await setMode(app, 'manual');
-      await pairServer(app);
-      await recordTrack(app, 42);
-      await addWorkout(app);
-      await addPhotos(app, 3);
+      await pairInManualMode(app);
+      await seed(app);
     },
-    steps: [openTab('Queue')],
-  },
+    steps: [openTab('Queue'), ...steps],
+  };
+}
+
+export const QUEUE_SCENARIOS: Scenario[] = [
+  { name: 'queue-empty', seed: pairInManualMode, steps: [openTab('Queue')] },
+  buildQueueScenario('mixed', seedMixedQueue),
+  buildQueueScenario('each-badge', async (app) => {
+    await addPhotos(app, [buildLibraryPhoto(2)]);
+    await sendWithReply(app, 413);
+    await addWorkout(app);
+    await startHangingSend(app);
+    await recordTrack(app, 2);
+    await addPhotos(app, [buildLibraryPhoto(1)]);
+  }),
+  buildQueueScenario('failed', async (app) => {
+    await recordTrack(app, 42);
+    await addWorkout(app);
+    await sendWithReply(app, 404);
+  }),
+  buildQueueScenario('row-swiped', seedMixedQueue, [swipeLeft(/^Today 09:40/)]),
+  buildQueueScenario('delete-confirmation', seedMixedQueue, SWIPE_AND_DELETE_STEPS),
+  buildQueueScenario('delete-refused', seedMixedQueue, [
+    ...SWIPE_AND_DELETE_STEPS,
+    runAction(startHangingSend),
+    press('Delete from queue'),
+    waitForText('The position was not deleted'),
+  ]),
+  buildQueueScenario('clear-confirmation', seedMixedQueue, [press('Clear all positions')]),
+  buildQueueScenario('200000-positions', (app) => insertPositionBacklog(app, 200_000)),
+  buildQueueScenario('all-workouts', seedLongLists, [press('Show all 12')]),
+  buildQueueScenario('all-photos', seedLongLists, [press('Show all 10')]),
   {
-    name: 'queue-200000-positions',
-    seed: (app) => insertPositionBacklog(app, 200_000),
-    steps: [openTab('Queue')],
+    name: 'queue-error',
+    seed: pairInManualMode,
+    steps: [
+      runAction((app) => hideTable(app, 'photos')),
+      openTab('Queue'),
+      waitForText('Can’t show the queue'),
+    ],
   },
 ];

@@ -6,10 +6,18 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { PhotoScreen } from '../details/PhotoScreen';
+import { PositionScreen } from '../details/PositionScreen';
+import { WorkoutScreen } from '../details/WorkoutScreen';
+import { PairingSheet } from '../pairing/PairingSheet';
+import { WaitingPhotosScreen, WaitingWorkoutsScreen } from '../queue/WaitingListScreens';
 import { SendLogScreen } from '../sendLog/SendLogScreen';
 import { TodayMapScreen } from '../status/TodayMapScreen';
 import { fontFamilies, typography, type Theme } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
+import { TripScreen } from '../trips/TripScreen';
+import { TripsScreen } from '../trips/TripsScreen';
+import { ZoneScreen } from '../zones/ZoneScreen';
 import type { StackParams } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -62,7 +70,24 @@ export function RootNavigator() {
         />
         <Stack.Screen name="TodayMap" component={TodayMapScreen} options={{ title: 'Today' }} />
         <Stack.Screen name="SendLog" component={SendLogScreen} options={{ title: 'Send log' }} />
+        <Stack.Screen
+          name="WaitingWorkouts"
+          component={WaitingWorkoutsScreen}
+          options={{ title: 'Workouts' }}
+        />
+        <Stack.Screen
+          name="WaitingPhotos"
+          component={WaitingPhotosScreen}
+          options={{ title: 'Photos' }}
+        />
+        <Stack.Screen name="Trips" component={TripsScreen} />
+        <Stack.Screen name="Trip" component={TripScreen} />
+        <Stack.Screen name="Position" component={PositionScreen} />
+        <Stack.Screen name="Workout" component={WorkoutScreen} />
+        <Stack.Screen name="Photo" component={PhotoScreen} />
+        <Stack.Screen name="Zone" component={ZoneScreen} options={{ title: 'Private zone' }} />
       </Stack.Navigator>
+      <PairingSheet />
     </NavigationContainer>
   );
 }

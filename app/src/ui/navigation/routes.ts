@@ -18,6 +18,8 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   TodayMap: undefined;
   SendLog: undefined;
+  WaitingWorkouts: undefined;
+  WaitingPhotos: undefined;
   Trips: undefined;
   Trip: { startMs: number; endMs: number };
   Position: { id: string };

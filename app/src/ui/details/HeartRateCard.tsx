@@ -1,0 +1,36 @@
+import HeartOff from 'lucide-react-native/icons/heart-off';
+
+import type { HeartRateSample, Workout } from '../../domain/workout';
+import { Card } from '../components/Card';
+import { FigureRow } from '../components/FigureRow';
+import { IconTile } from '../components/Icon';
+import { ListRow } from '../components/ListRow';
+import { HeartRateChart } from './HeartRateChart';
+
+type HeartRateCardProps = { workout: Workout; samples: HeartRateSample[] };
+
+export function HeartRateCard({ workout, samples }: HeartRateCardProps) {
+  const { averageBpm, maxBpm } = workout;
+  if (averageBpm === null || maxBpm === null) {
+    return (
+      <Card isFlush>
+        <ListRow
+          title="No heart rate"
+          subtitle="None was recorded, or this app may not read it."
+          leading={<IconTile glyph={HeartOff} tone="neutral" />}
+        />
+      </Card>
+    );
+  }
+  return (
+    <Card isFlush>
+      <FigureRow
+        figures={[
+          { label: 'Average heart rate', value: String(averageBpm), unit: 'bpm' },
+          { label: 'Maximum', value: String(maxBpm), unit: 'bpm' },
+        ]}
+      />
+      <HeartRateChart samples={samples} range={workout} averageBpm={averageBpm} maxBpm={maxBpm} />
+    </Card>
+  );
+}

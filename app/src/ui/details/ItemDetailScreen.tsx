@@ -1,0 +1,54 @@
+import Trash from 'lucide-react-native/icons/trash-2';
+import type { ReactNode } from 'react';
+
+import { retryItem } from '../../services/editQueue';
+import { Button } from '../components/Button';
+import { Screen } from '../components/Screen';
+import { useGoBackIfFocused } from '../navigation/useGoBackIfFocused';
+import { EntryIcon } from '../queue/EntryIcon';
+import { ITEM_NOUNS, type QueueEntry } from '../queue/queueEntry';
+import { useItemDeletion } from '../queue/useItemDeletion';
+import { DeliveryNotice } from './DeliveryNotice';
+import { DetailHeader } from './DetailHeader';
+
+type ItemDetailScreenProps = {
+  entry: QueueEntry;
+  title: string;
+  subtitle: string;
+  children: ReactNode;
+};
+
+/** What the detail screens of all kinds share: the header, the state, Retry and Delete. */
+export function ItemDetailScreen({ entry, title, subtitle, children }: ItemDetailScreenProps) {
+  const { requestDeletion, deletionSheet } = useItemDeletion(useGoBackIfFocused());
+  const { id, state, lastError } = entry.item;
+  return (
+    <>
+      <Screen>
+        <DetailHeader
+          icon={<EntryIcon entry={entry} />}
+          title={title}
+          subtitle={subtitle}
+          state={state}
+        />
+        <DeliveryNotice
+          state={state}
+          lastError={lastError}
+          retry={(context) => retryItem(context, entry.kind, id)}
+        />
+        {children}
+        {state !== 'sent' && (
+          <Button
+            label={`Delete ${ITEM_NOUNS[entry.kind]}`}
+            icon={Trash}
+            variant="surface"
+            tone="danger"
+            isDisabled={state === 'sending'}
+            onPress={() => requestDeletion(entry)}
+          />
+        )}
+      </Screen>
+      {deletionSheet}
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import Plus from 'lucide-react-native/icons/plus';
+
+import { pickAndQueuePhotos } from '../../services/queuePhotos';
+import { Button } from '../components/Button';
+import { Card } from '../components/Card';
+import { ProgressBar } from '../components/ProgressBar';
+import { showToast } from '../components/Toast';
+import { useRuntime } from '../state/appState';
+import { useLocale, useUiPorts } from '../state/uiPorts';
+import { useAction } from '../state/useAction';
+import { describePickReport } from './describePickReport';
+
+/** Turns into a progress bar while the picked photos are prepared. */
+export function PickPhotosButton() {
+  const locale = useLocale();
+  const { playHaptic } = useUiPorts();
+  const { runAction, isRunning } = useAction();
+  const progress = useRuntime((state) => state.photoProgress);
+
+  function pickPhotos(): void {
+    runAction('Could not open your photos', async (context) => {
+      const toast = describePickReport(await pickAndQueuePhotos(context), locale);
+      if (toast !== null) {
+        playHaptic(toast.kind === 'info' ? 'selection' : toast.kind);
+        showToast(toast);
+      }
+    });
+  }
+
+  if (progress !== null) {
+    const { completedCount, totalCount } = progress;
+    return (
+      <Card>
+        <ProgressBar label={`Preparing ${completedCount + 1} of ${totalCount}`} {...progress} />
+      </Card>
+    );
+  }
+  return <Button label="Pick photos" icon={Plus} isBusy={isRunning} onPress={pickPhotos} />;
+}

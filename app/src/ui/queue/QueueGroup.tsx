@@ -1,0 +1,90 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { countWaiting, type ItemKind, type StateCounts } from '../../domain/queue';
+import { retryFailedItems } from '../../services/editQueue';
+import { Button } from '../components/Button';
+import { RowGroup } from '../components/Card';
+import { ListRow } from '../components/ListRow';
+import { Section } from '../components/Section';
+import { Text } from '../components/Text';
+import { formatItemCount } from '../format/items';
+import { formatNumber } from '../format/numbers';
+import { useAppNavigation } from '../navigation/routes';
+import { useLocale } from '../state/uiPorts';
+import { spacing } from '../theme/tokens';
+import { useRetry } from './useRetry';
+
+const GROUPS = {
+  positions: { title: 'Positions', listRoute: 'Trips' },
+  workouts: { title: 'Workouts', listRoute: 'WaitingWorkouts' },
+  photos: { title: 'Photos', listRoute: 'WaitingPhotos' },
+} as const;
+
+type QueueGroupProps = {
+  kind: ItemKind;
+  counts: StateCounts;
+  rows: ReactElement[];
+  action?: ReactNode;
+};
+
+export function QueueGroup({ kind, counts, rows, action }: QueueGroupProps) {
+  const navigation = useAppNavigation();
+  const locale = useLocale();
+  const runRetry = useRetry();
+  const { title, listRoute } = GROUPS[kind];
+  const waitingCount = countWaiting(counts);
+  const hasHiddenItems = waitingCount > rows.length;
+  const hasTrips = kind === 'positions' && rows.length > 0;
+  return (
+    <Section title={title} count={waitingCount} action={action}>
+      <RowGroup>
+        {rows}
+        {rows.length === 0 && (
+          <Text color="neutral" style={styles.emptyRow}>
+            No {kind} waiting
+          </Text>
+        )}
+        {(hasHiddenItems || hasTrips) && (
+          <ListRow
+            title={
+              hasHiddenItems ? `Show all ${formatNumber(waitingCount, locale)}` : 'Show as trips'
+            }
+            titleTone="accent"
+            hasChevron
+            onPress={() => navigation.navigate(listRoute)}
+          />
+        )}
+        {counts.failed > 0 && (
+          <View style={styles.failureRow}>
+            <Text variant="control" color="danger">
+              {formatItemCount(kind, counts.failed, locale)} failed
+            </Text>
+            <Button
+              label="Retry failed"
+              accessibilityLabel={`Retry failed ${kind}`}
+              icon={RotateCw}
+              variant="tinted"
+              isCompact
+              onPress={() => runRetry((context) => retryFailedItems(context, [kind]))}
+            />
+          </View>
+        )}
+      </RowGroup>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  emptyRow: { padding: spacing.large },
+  failureRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.medium,
+    paddingHorizontal: spacing.large,
+    paddingVertical: spacing.tiny,
+  },
+});

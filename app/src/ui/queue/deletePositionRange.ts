@@ -1,0 +1,32 @@
+import type { TimeRange } from '../../domain/time';
+import type { LocalePreferences } from '../../ports/uiPorts';
+import type { ServiceContext } from '../../services/context';
+import { deletePositions } from '../../services/editQueue';
+import { hasPositionInState } from '../../storage/positionRepository';
+import { formatCount } from '../format/numbers';
+import type { DeletionResult } from './useDeletionSheet';
+
+/** The result is incomplete when positions of `range` escaped deletion by being sent. */
+export async function deletePositionRange(
+  context: ServiceContext,
+  range: TimeRange,
+  locale: LocalePreferences,
+): Promise<DeletionResult> {
+  // Both calls enter the database's queue together, so no request can settle between them.
+  const [deletedCount, isSending] = await Promise.all([
+    deletePositions(context, range),
+    hasPositionInState(context.database, 'sending', range),
+  ]);
+  if (deletedCount === 0) {
+    return {
+      isComplete: false,
+      title: 'Nothing was deleted',
+      message: 'The positions are being sent, or have already been sent.',
+    };
+  }
+  return {
+    isComplete: !isSending,
+    title: `${formatCount(deletedCount, 'position', locale)} deleted`,
+    message: isSending ? 'Others were already being sent and could not be deleted.' : undefined,
+  };
+}

@@ -1,0 +1,81 @@
+import Route from 'lucide-react-native/icons/route';
+import { useEffect, useEffectEvent } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import type { ServiceContext } from '../../services/context';
+import { loadTripDay, type Trip } from '../../services/loadTracks';
+import { DayListScreen } from '../components/DayListScreen';
+import { EmptyState } from '../components/EmptyState';
+import { ListRow } from '../components/ListRow';
+import { QueryFallbackScreen } from '../components/QueryFallbackScreen';
+import { StateBadge } from '../components/StateBadge';
+import { formatTimeRange } from '../format/dates';
+import { formatDistance } from '../format/distances';
+import { formatCount, joinDetails } from '../format/numbers';
+import { TrackThumbnail } from '../map/TrackThumbnail';
+import { useAppNavigation } from '../navigation/routes';
+import { useLocale } from '../state/uiPorts';
+import { useLivePages, type Page } from '../state/useLiveQuery';
+
+const MIN_ROW_HEIGHT = 76;
+
+async function loadTripPage(
+  context: ServiceContext,
+  beforeMs: number | null,
+): Promise<Page<Trip, number>> {
+  const day = await loadTripDay(context, beforeMs ?? undefined);
+  return { items: day?.trips ?? [], nextCursor: day?.nextBeforeMs ?? null };
+}
+
+function TripRow({ trip: { startMs, endMs, track, state } }: { trip: Trip }) {
+  const navigation = useAppNavigation();
+  const locale = useLocale();
+  return (
+    <ListRow
+      title={formatTimeRange(startMs, endMs, locale)}
+      subtitle={joinDetails([
+        formatDistance(track.distanceM, locale),
+        formatCount(track.pointCount, 'position', locale),
+      ])}
+      leading={<TrackThumbnail points={track.segments[0] ?? []} />}
+      trailing={<StateBadge state={state} />}
+      onPress={() => navigation.navigate('Trip', { startMs, endMs })}
+    />
+  );
+}
+
+export function TripsScreen() {
+  const pages = useLivePages(['trips'], loadTripPage);
+  const { items: trips, hasMore, isError } = pages;
+  const { height } = useWindowDimensions();
+
+  // A list that is too short to scroll does not report its end again after it grows.
+  const isUnderfilled = trips !== undefined && trips.length * MIN_ROW_HEIGHT < height;
+  const loadOlderDay = useEffectEvent(pages.loadMore);
+  useEffect(() => {
+    if (isUnderfilled && hasMore && !isError) {
+      loadOlderDay();
+    }
+  }, [isUnderfilled, hasMore, isError, trips]);
+
+  if (trips === undefined || isError) {
+    return <QueryFallbackScreen errorTitle="Can’t show your trips" query={pages} />;
+  }
+  return (
+    <DayListScreen
+      items={trips}
+      getTimeMs={(trip) => trip.startMs}
+      keyExtractor={(trip) => String(trip.startMs)}
+      renderRow={(trip) => <TripRow trip={trip} />}
+      onEndReached={pages.loadMore}
+      ListEmptyComponent={
+        <EmptyState
+          icon={Route}
+          tone="position"
+          title="No trips waiting"
+          message="Positions appear here as trips until they are sent."
+        />
+      }
+    />
+  );
+}
