@@ -12,6 +12,9 @@ import { createControlGroups } from './createControlGroups';
 import { readBundledSampleFile } from './readBundledSampleFile';
 import { createRideSimulator } from './rideSimulator';
 
+// `npm run dev` sets the variable.
+const DEV_SERVER_URL = process.env.EXPO_PUBLIC_DEV_SERVER_URL || 'http://127.0.0.1:8787';
+
 const SCENARIO_SEED = 1;
 
 export type ScenarioRun = ReturnType<typeof createScenarioRun>;
@@ -46,7 +49,7 @@ export function createScenarioRun(scenarioName: string) {
   const uiPorts: UiPorts = { ...device.ui, TrackMap: SvgTrackMap, ...scenario.uiPorts };
 
   async function loadApp(): Promise<ScenarioApp> {
-    return { device, server, ride, context: await loadContext() };
+    return { device, server, ride, devServerUrl: DEV_SERVER_URL, context: await loadContext() };
   }
 
   return {

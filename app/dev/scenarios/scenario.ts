@@ -5,8 +5,12 @@ import type { RideSimulator } from '../preview/rideSimulator';
 import type { SimulatedApp } from '../seeding/simulatedApp';
 import type { Step } from './steps';
 
-/** `server` answers the app's requests, unless the scenario is live. */
-export type ScenarioApp = SimulatedApp & { server: FakeHttpClient; ride: RideSimulator };
+export type ScenarioApp = SimulatedApp & {
+  /** Answers the app's requests, unless the scenario is live. */
+  server: FakeHttpClient;
+  ride: RideSimulator;
+  devServerUrl: string;
+};
 
 export type Scenario = {
   /** The value of `?scenario=`, and the name of the screenshot. */
