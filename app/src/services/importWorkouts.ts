@@ -29,20 +29,44 @@ function getReadCursor(settings: Settings, nowMs: number): ReadCursor {
   return { anchor: workoutAnchor, sinceMs: workoutSinceMs };
 }
 
+/**
+ * Resolves to whether `step` succeeded for every item. One unreadable workout does not stop the
+ * others; a store that has stopped answering does.
+ */
+async function runForEachWorkout<Item>(
+  { logError }: ServiceContext,
+  items: Iterable<Item>,
+  step: (item: Item) => Promise<void>,
+): Promise<boolean> {
+  let isComplete = true;
+  for (const item of items) {
+    try {
+      await step(item);
+    } catch (error) {
+      if (error instanceof TimeoutError) {
+        throw error;
+      }
+      logError('Reading one workout failed', error);
+      isComplete = false;
+    }
+  }
+  return isComplete;
+}
+
 async function readUnseenWorkouts(
   context: ServiceContext,
   sourceIds: string[],
-): Promise<SourceWorkout[]> {
+): Promise<{ workouts: SourceWorkout[]; isComplete: boolean }> {
   const workouts: SourceWorkout[] = [];
-  for (const sourceId of new Set(sourceIds)) {
+  const isComplete = await runForEachWorkout(context, new Set(sourceIds), async (sourceId) => {
     if (!(await hasKey(context.database, 'workouts', sourceId))) {
       const workout = await waitForHealthStore(context, context.health.readWorkout(sourceId));
       if (workout !== null) {
         workouts.push(workout);
       }
     }
-  }
-  return workouts;
+  });
+  return { workouts, isComplete };
 }
 
 async function queueWorkout(
@@ -57,14 +81,19 @@ async function queueWorkout(
   await saveMissingSamples(context.clock, transaction, workout, source);
 }
 
-/** Commits each page's workouts together with its anchor. */
-async function importNewWorkouts(context: ServiceContext, cursor: ReadCursor): Promise<void> {
+/**
+ * Commits each page's workouts together with its anchor, and resolves to whether all were readable.
+ * The saved anchor stays before an unreadable workout, so that the next read lists it again.
+ */
+async function importNewWorkouts(context: ServiceContext, cursor: ReadCursor): Promise<boolean> {
   const { sinceMs } = cursor;
   let { anchor } = cursor;
   let hasMore = true;
+  let areAllReadable = true;
   while (hasMore) {
     const page = await waitForHealthStore(context, context.health.readChanges({ anchor, sinceMs }));
-    const workouts = await readUnseenWorkouts(context, page.sourceIds);
+    const { workouts, isComplete } = await readUnseenWorkouts(context, page.sourceIds);
+    areAllReadable &&= isComplete;
     const isCommitted = await context.database.runTransaction(async (transaction) => {
       if (!isWorkoutImportEnabled(await readSettings(transaction))) {
         return false;
@@ -72,12 +101,15 @@ async function importNewWorkouts(context: ServiceContext, cursor: ReadCursor): P
       for (const workout of workouts) {
         await queueWorkout(context, transaction, workout);
       }
-      await updateSettings(transaction, { workoutAnchor: page.anchor, workoutSinceMs: sinceMs });
+      if (areAllReadable) {
+        await updateSettings(transaction, { workoutAnchor: page.anchor, workoutSinceMs: sinceMs });
+      }
       return true;
     });
     anchor = page.anchor;
     hasMore = isCommitted && page.hasMore;
   }
+  return areAllReadable;
 }
 
 async function refreshWorkout(context: ServiceContext, listed: Workout): Promise<void> {
@@ -99,20 +131,6 @@ async function refreshWorkout(context: ServiceContext, listed: Workout): Promise
   });
 }
 
-/** One unreadable workout does not stop the others; a store that has stopped answering does. */
-async function refreshWorkouts(context: ServiceContext, workouts: Workout[]): Promise<void> {
-  for (const workout of workouts) {
-    try {
-      await refreshWorkout(context, workout);
-    } catch (error) {
-      if (error instanceof TimeoutError) {
-        throw error;
-      }
-      context.logError(`refreshWorkout failed for id ${workout.id}`, error);
-    }
-  }
-}
-
 /**
  * Queues new workouts, and adds routes and heart rate that arrived late. A failed read is logged
  * and repeated by the next call. The caller holds `mutexes.cycle`.
@@ -129,8 +147,14 @@ export async function importWorkouts(context: ServiceContext): Promise<void> {
       return;
     }
     const incompleteWorkouts = await listIncompleteWorkouts(database);
-    await importNewWorkouts(context, getReadCursor(settings, clock.getNowMs()));
-    await refreshWorkouts(context, incompleteWorkouts);
+    const cursor = getReadCursor(settings, clock.getNowMs());
+    const areAllReadable = await importNewWorkouts(context, cursor);
+    await runForEachWorkout(context, incompleteWorkouts, (workout) =>
+      refreshWorkout(context, workout),
+    );
+    if (!areAllReadable) {
+      throw new Error('readWorkout failed for at least one new workout');
+    }
     notifyChange(context, { lastHealthRead: 'succeeded' });
   } catch (error) {
     context.logError('importWorkouts failed', error);
