@@ -102,6 +102,11 @@ export function isGzipAdvertised(result: RequestResult): boolean {
     .some((coding) => /^\s*gzip\s*(;\s*q=(?!0(\.0*)?\s*$).*)?$/i.test(coding));
 }
 
+/** Other software may now serve the origin, and not every server refuses gzip with a 415. */
+export function isGzipInDoubt(result: RequestResult): boolean {
+  return result.kind === 'response' && result.status >= 400 && !isGzipAdvertised(result);
+}
+
 /** Returns the delay that `Retry-After` asks for, in seconds or as a date, or 0 without one. */
 export function getRetryAfterMs(result: RequestResult, nowMs: number): number {
   const value = result.kind === 'response' ? (result.headers['retry-after']?.trim() ?? '') : '';

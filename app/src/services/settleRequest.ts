@@ -1,6 +1,11 @@
 import { buildRouteProblem, type Outcome } from '../domain/classifyResult';
 import type { ItemKind } from '../domain/queue';
-import { getRetryAfterMs, isGzipAdvertised, type RequestResult } from '../domain/requestResult';
+import {
+  getRetryAfterMs,
+  isGzipAdvertised,
+  isGzipInDoubt,
+  type RequestResult,
+} from '../domain/requestResult';
 import { backOffRoute, CLEAR_ROUTE_STATE, type RouteState } from '../domain/schedule';
 import type { Settings } from '../domain/settings';
 import type { SqlExecutor } from '../storage/database';
@@ -44,6 +49,8 @@ export async function learnGzipSupport(
 ): Promise<void> {
   if (settings.gzipSupport === 'unknown' && isGzipAdvertised(result)) {
     await updateSettings(transaction, { gzipSupport: 'advertised' });
+  } else if (settings.gzipSupport === 'advertised' && isGzipInDoubt(result)) {
+    await updateSettings(transaction, { gzipSupport: 'unknown' });
   }
 }
 
