@@ -27,7 +27,8 @@ function saveAnswer(
 /** Shows Health Connect's consent dialog, and resolves to whether the user consented. */
 export async function addWorkoutRoute(context: ServiceContext, workout: Workout): Promise<boolean> {
   const route = await context.health.requestRoute(workout.sourceId);
-  await saveAnswer(context, workout.id, route);
+  // Queueing a claimed workout again would let the user delete it before its request has started.
+  await context.mutexes.requestStart.runExclusive(() => saveAnswer(context, workout.id, route));
   void sendIfDue(context);
   return route !== null;
 }
