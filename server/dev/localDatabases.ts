@@ -9,7 +9,7 @@ const DEFAULT_DATABASE_URL = 'postgres://127.0.0.1:5432';
 const DUPLICATE_DATABASE_SQLSTATE = '42P04';
 
 /** Takes only the address and credentials from DATABASE_URL, so its database is never touched. */
-export function buildDatabaseUrl(databaseName: string): string {
+function buildDatabaseUrl(databaseName: string): string {
   const url = new URL(process.env.DATABASE_URL || DEFAULT_DATABASE_URL);
   url.username ||= userInfo().username;
   url.pathname = databaseName;

@@ -56,7 +56,9 @@ export async function saveWorkout(
 ): Promise<'saved' | 'conflict'> {
   const transaction = await database.beginTransaction();
   try {
-    // ON CONFLICT covers only one unique key, so writers take turns. Readers are not blocked.
+    // PostgreSQL frees the lock below even when this server's host disappears mid-transaction.
+    await transaction.queryRows("SET LOCAL idle_in_transaction_session_timeout = '60s'");
+    // ON CONFLICT covers only one unique key, so writers are serialized. Readers are not blocked.
     await transaction.queryRows('LOCK TABLE workouts IN SHARE ROW EXCLUSIVE MODE');
     const matches = await transaction.queryRows<{ id: string }>(
       'SELECT id FROM workouts WHERE id = $1 OR source_id = $2',
