@@ -12,12 +12,15 @@ import type { ScenarioApp } from '../scenarios/scenario';
 import type { Step, TextMatcher } from '../scenarios/steps';
 import type { ScenarioRun } from './createScenarioRun';
 
-const STEP_TIMEOUT_MS = 20_000;
+const STEP_TIMEOUT_MS = 45_000;
 const PRESSABLE_ROLES = ['button', 'radio', 'switch', 'checkbox', 'tab', 'link', 'menuitem'];
 const SWIPE_DISTANCE_PX = 140;
 const SWIPE_MOVE_COUNT = 10;
 const IDLE_DURATION_MS = 500;
 const MAX_IDLE_WAIT_MS = 3000;
+
+// By default the query runs again on every animation frame's style change, which slows the app.
+const POLLING_OPTIONS = { interval: 150, mutationObserverOptions: { childList: true } };
 
 // The default error holds a dump of the whole DOM.
 configure({
@@ -34,7 +37,7 @@ function findElement(query: (root: HTMLElement) => HTMLElement[]): Promise<HTMLE
       throw new Error(`no matching element appeared within ${STEP_TIMEOUT_MS} ms`);
     }
     return element;
-  });
+  }, POLLING_OPTIONS);
 }
 
 function findByTextOrLabel(text: TextMatcher): Promise<HTMLElement> {
