@@ -1,4 +1,4 @@
-import { configure, render, screen, userEvent } from '@testing-library/react-native';
+import { configure, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 
 import type { UiPorts } from '../../src/ports/uiPorts';
 import type { ServiceContext } from '../../src/services/context';
@@ -40,7 +40,8 @@ export async function renderApp(app: TestApp, { loadContext, uiPorts }: RenderOp
     async openTab(name: 'Status' | 'Queue' | 'Photos' | 'Setup'): Promise<void> {
       // The navigator gives its tabs the role `button` on iOS and `tab` on Android.
       const label = new RegExp(`^${name}(, .* waiting)?$`);
-      await user.press(await screen.findByRole(/^(tab|button)$/, { name: label }));
+      // `user.press` holds for 130 ms, which a busy event loop can stretch into a long press.
+      fireEvent.press(await screen.findByRole(/^(tab|button)$/, { name: label }));
     },
     /** Replaces the text of the field with this label. */
     async typeInto(label: string | RegExp, text: string): Promise<void> {
