@@ -8,6 +8,7 @@ import {
   setMode,
 } from '../seeding/seedData';
 import type { Scenario } from './scenario';
+import { WITHOUT_ERROR_LOG } from './setupScenarios';
 import { press, waitForText, type Step } from './steps';
 
 type PairingOptions = { serverUrl?: string; steps?: Step[]; seed?: Scenario['seed'] };
@@ -50,8 +51,11 @@ export const PAIRING_SCENARIOS: Scenario[] = [
     seed: ({ server }) => server.reply(new Error('Network request failed')),
     steps: [press('Connect'), waitForText('Saved, but the test failed')],
   }),
-  createPairingScenario('pairing-save-failed', {
-    seed: ({ device }) => void (device.credentialStore.isLocked = true),
-    steps: [press('Connect'), waitForText(/Could not save/)],
-  }),
+  {
+    ...WITHOUT_ERROR_LOG,
+    ...createPairingScenario('pairing-save-failed', {
+      seed: ({ device }) => void (device.credentialStore.isLocked = true),
+      steps: [press('Connect'), waitForText(/Could not save/)],
+    }),
+  },
 ];

@@ -13,6 +13,9 @@ import { openTab, press, runAction, scrollTo, typeInto, waitForText, type Step }
 
 const ENTER_SERVER = [typeInto('Server URL', EXAMPLE_SERVER_URL), typeInto('Token', DEV_TOKEN)];
 
+/** For a scenario whose failure is deliberate, and so is not a console error. */
+export const WITHOUT_ERROR_LOG = { ports: { logError: () => {} } };
+
 const resetPermissions = ({ device }: ScenarioApp) => device.resetPermissions();
 
 /** Opens Setup with a saved server. `seed` runs after the server is saved. */
@@ -96,6 +99,7 @@ const FORM_SCENARIOS: Scenario[] = [
   ]),
   createSetupScenario('setup-http-saved', [], (app) => pairServer(app, 'http://nas.local:8787')),
   {
+    ...WITHOUT_ERROR_LOG,
     name: 'setup-save-failed',
     steps: [
       ...ENTER_SERVER,
@@ -112,9 +116,12 @@ const FORM_SCENARIOS: Scenario[] = [
   createSetupScenario('setup-token-missing', [], ({ device }) => {
     device.credentialStore.credentials = null;
   }),
-  createSetupScenario('setup-token-unreadable', [], ({ device }) => {
-    device.credentialStore.isLocked = true;
-  }),
+  {
+    ...WITHOUT_ERROR_LOG,
+    ...createSetupScenario('setup-token-unreadable', [], ({ device }) => {
+      device.credentialStore.isLocked = true;
+    }),
+  },
   createSetupScenario('setup-forget-confirmation', [press(/^Forget server/)], (app) =>
     recordTrack(app, 42),
   ),

@@ -4,7 +4,7 @@ import { saveZone } from '../../src/services/saveZone';
 import { offsetCoordinates, ORIGIN } from '../generators/offsetCoordinates';
 import { addWorkout, recordTrack } from '../seeding/seedData';
 import type { Scenario, ScenarioApp } from './scenario';
-import { createSetupScenario } from './setupScenarios';
+import { createSetupScenario, WITHOUT_ERROR_LOG } from './setupScenarios';
 import { press, runAction, scrollTo, typeInto, waitForText } from './steps';
 
 const ADD_ZONE = press('Add private zone');
@@ -33,16 +33,19 @@ export const ZONE_SCENARIOS: Scenario[] = [
   createSetupScenario('zone-new', [ADD_ZONE, waitForText(/^Map of the zone/)]),
   { ...createSetupScenario('zone-edit', [OPEN_HOME], addZones), hasNarrowScreenshot: true },
   createSetupScenario('zone-locating', [ADD_ZONE], withholdFix),
-  createSetupScenario(
-    'zone-no-fix',
-    [
-      ADD_ZONE,
-      waitForText(/Finding your location/),
-      runAction(({ device }) => device.clock.advance(CURRENT_FIX_TIMEOUT_MS)),
-      waitForText('Could not find your location'),
-    ],
-    withholdFix,
-  ),
+  {
+    ...WITHOUT_ERROR_LOG,
+    ...createSetupScenario(
+      'zone-no-fix',
+      [
+        ADD_ZONE,
+        waitForText(/Finding your location/),
+        runAction(({ device }) => device.clock.advance(CURRENT_FIX_TIMEOUT_MS)),
+        waitForText('Could not find your location'),
+      ],
+      withholdFix,
+    ),
+  },
   createSetupScenario('zone-no-permission', [ADD_ZONE], ({ device }) => device.resetPermissions()),
   createSetupScenario('zone-errors', [ADD_ZONE, typeInto('Radius', '50'), press('Save zone')]),
   {

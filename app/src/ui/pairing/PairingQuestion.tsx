@@ -1,13 +1,11 @@
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useState } from 'react';
 
 import { countAllWaiting } from '../../domain/queue';
 import { isUnencryptedUrl } from '../../domain/setupInput';
-import { Notice } from '../components/Notice';
+import { MessageBox } from '../components/form/FieldMessage';
 import { Text } from '../components/Text';
 import { formatCount } from '../format/numbers';
-import { formatServerAddress, UNENCRYPTED_WARNING } from '../setup/serverText';
+import { formatServerAddress } from '../setup/serverText';
 import { useStatus } from '../state/appState';
 import { useLocale } from '../state/uiPorts';
 import { ServerAddress } from './ServerAddress';
@@ -20,28 +18,19 @@ export function PairingQuestion({ serverUrl }: { serverUrl: string }) {
   const waitingCount = countAllWaiting(counts);
   const waitingClause =
     waitingCount > 0 ? `, including the ${formatCount(waitingCount, 'item', locale)} waiting` : '';
+  const warnings = [
+    previousUrl !== null &&
+      previousUrl !== serverUrl &&
+      `Replaces your current server, ${formatServerAddress(previousUrl)}.`,
+    isUnencryptedUrl(serverUrl) && 'Not encrypted: others on the network can read your data.',
+  ].filter((warning) => warning !== false);
   return (
     <>
       <ServerAddress serverUrl={serverUrl} />
       <Text color="neutral" isCentered>
         {`Your positions, workouts and photos will go here${waitingClause}. Connect only if this server is yours.`}
       </Text>
-      {previousUrl !== null && previousUrl !== serverUrl && (
-        <Notice
-          icon={ArrowLeftRight}
-          tone="warning"
-          title="Replaces your current server"
-          message={`Nothing more will go to ${formatServerAddress(previousUrl)}.`}
-        />
-      )}
-      {isUnencryptedUrl(serverUrl) && (
-        <Notice
-          icon={LockOpen}
-          tone="warning"
-          title="Not encrypted"
-          message={UNENCRYPTED_WARNING}
-        />
-      )}
+      {warnings.length > 0 && <MessageBox tone="warning" messages={warnings} />}
     </>
   );
 }

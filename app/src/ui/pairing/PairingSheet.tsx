@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../components/Button';
-import { FieldMessage } from '../components/form/FieldMessage';
+import { MessageBox } from '../components/form/FieldMessage';
 import { SaveError } from '../components/form/SaveError';
 import { Notice } from '../components/Notice';
 import { Sheet } from '../components/Sheet';
@@ -102,7 +102,7 @@ export function PairingSheet() {
       <ServerAddress serverUrl={saved.serverUrl} />
       <ConnectionResults test={test} />
       {removedHeaderCount > 0 && (
-        <FieldMessage tone="warning" message={describeRemovedHeaders(removedHeaderCount)} />
+        <MessageBox tone="warning" messages={[describeRemovedHeaders(removedHeaderCount)]} />
       )}
       {outcome === 'failed' ? (
         <ButtonColumn>
@@ -110,7 +110,11 @@ export function PairingSheet() {
           <Button label="Open Setup" variant="plain" onPress={openSetup} />
         </ButtonColumn>
       ) : (
-        <Button label="Done" onPress={closeSheet} />
+        <Button
+          label="Done"
+          variant={outcome === 'passed' ? 'filled' : 'tinted'}
+          onPress={closeSheet}
+        />
       )}
     </Sheet>
   );

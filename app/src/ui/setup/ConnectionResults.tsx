@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { ITEM_KINDS, type ItemKind } from '../../domain/queue';
 import type { RouteTest } from '../../services/testConnection';
-import { FieldMessage } from '../components/form/FieldMessage';
+import { MessageBox } from '../components/form/FieldMessage';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { formatLatency } from '../format/durations';
@@ -31,7 +31,7 @@ function findCommonFailure(results: RouteTest[]): string | undefined {
 
 export function ConnectionResults({ test }: { test: ConnectionTest }) {
   if (test.isError) {
-    return <FieldMessage tone="danger" message="The test could not finish. Try it again." />;
+    return <MessageBox tone="danger" messages={['The test could not finish. Try it again.']} />;
   }
   const results = test.data ?? [];
   const commonFailure = findCommonFailure(results);
@@ -45,11 +45,7 @@ export function ConnectionResults({ test }: { test: ConnectionTest }) {
           showsCause={commonFailure === undefined}
         />
       ))}
-      {commonFailure !== undefined && (
-        <Text variant="detail" color="danger" style={styles.cause}>
-          {commonFailure}
-        </Text>
-      )}
+      {commonFailure !== undefined && <MessageBox tone="danger" messages={[commonFailure]} />}
     </View>
   );
 }
@@ -62,7 +58,7 @@ function RouteRow({ label, result, showsCause }: RouteRowProps) {
   const hasFailed = result !== undefined && result.verdict !== 'passed';
   const latency = result && joinDetails(['OK', formatLatency(result.durationMs, locale)]);
   return (
-    <View accessible>
+    <View accessible style={styles.route}>
       <View style={styles.row}>
         <View style={styles.icon}>
           {result === undefined ? (
@@ -91,7 +87,8 @@ function RouteRow({ label, result, showsCause }: RouteRowProps) {
 const ICON_SIZE = 20;
 
 const styles = StyleSheet.create({
-  list: { gap: spacing.small },
+  list: { gap: spacing.medium },
+  route: { paddingHorizontal: spacing.tiny },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.small },
   icon: { width: ICON_SIZE },
   label: { flexGrow: 1 },

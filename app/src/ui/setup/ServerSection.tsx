@@ -1,5 +1,6 @@
 import { evaluate } from '@tanstack/react-form';
 import { serverUrlSchema } from '@trip-recorder/contract';
+import { StyleSheet } from 'react-native';
 
 import { removeForeignHeaders } from '../../domain/extraHeaders';
 import type { Issue } from '../../domain/issues';
@@ -9,6 +10,8 @@ import { Button } from '../components/Button';
 import { Card } from '../components/Card';
 import { TextField } from '../components/form/TextField';
 import { Section } from '../components/Section';
+import { Text } from '../components/Text';
+import { spacing } from '../theme/tokens';
 import { ConnectionResults } from './ConnectionResults';
 import { ServerIssueNotice } from './SetupNotices';
 import type { ServerForm } from './setupValues';
@@ -77,6 +80,15 @@ export function ServerSection({ form, test, issue, onTestPress }: ServerSectionP
           issue && <ServerIssueNotice issue={issue} />
         )}
       </Card>
+      {form.savedValues.serverUrl === '' && (
+        <Text variant="detail" color="neutral" style={styles.note}>
+          If your server shows a pairing code, scan it with the camera instead.
+        </Text>
+      )}
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  note: { paddingHorizontal: spacing.large, paddingTop: spacing.small },
+});

@@ -1,6 +1,3 @@
-export const UNENCRYPTED_WARNING =
-  'With http, others on the same network can read your token and your trips. Use it only on a network you trust.';
-
 /** Keeps the port and the path, which can tell two servers apart. */
 export function formatServerAddress(serverUrl: string): string {
   return serverUrl.replace(/^https?:\/\//, '');

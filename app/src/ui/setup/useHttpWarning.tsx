@@ -6,7 +6,6 @@ import { getOrigin } from '../../domain/settings';
 import { isUnencryptedUrl } from '../../domain/setupInput';
 import { ConfirmSheet } from '../components/ConfirmSheet';
 import { useMirror } from '../state/appState';
-import { UNENCRYPTED_WARNING } from './serverText';
 
 /** Asks once before an http origin is first used. The caller renders `httpWarningSheet`. */
 export function useHttpWarning() {
@@ -36,7 +35,7 @@ export function useHttpWarning() {
       icon={LockOpen}
       tone="warning"
       title="Connect without encryption?"
-      message={UNENCRYPTED_WARNING}
+      message="With http, others on the same network can read your token and your trips. Use it only on a network you trust."
       confirmLabel="Use http"
       onConfirm={acceptWarning}
       onClose={() => setPending(null)}

@@ -3,6 +3,8 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
 
+import { radius, spacing } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 
@@ -23,7 +25,22 @@ export function FieldMessage({ tone, message }: FieldMessageProps) {
   );
 }
 
+type MessageBoxProps = { tone: FieldMessageProps['tone']; messages: string[] };
+
+/** Messages about a group of controls, which would otherwise seem to belong to the last one. */
+export function MessageBox({ tone, messages }: MessageBoxProps) {
+  const { tints } = useTheme();
+  return (
+    <View style={[styles.box, { backgroundColor: tints[tone] }]}>
+      {messages.map((message) => (
+        <FieldMessage key={message} tone={tone} message={message} />
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  box: { gap: spacing.small, padding: spacing.medium, borderRadius: radius.field },
   row: { flexDirection: 'row', gap: 6 },
   icon: { paddingTop: 1 },
   text: { flexShrink: 1 },

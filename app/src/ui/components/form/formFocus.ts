@@ -19,7 +19,7 @@ export function createFormFocus() {
 
   function revealFocusedField(): void {
     const container = focusedName === null ? null : fields.get(focusedName)?.container;
-    if (!container || contentView === null) {
+    if (!container || contentView === null || viewport.height === 0) {
       return;
     }
     container.measureLayout(contentView, (_left, top, _width, height) => {
