@@ -81,6 +81,7 @@ export function useLivePages<Item, Cursor>(
   return {
     items,
     hasMore: query.hasNextPage,
+    isFetching: query.isFetching,
     isError: query.isError,
     loadMore: () => void (query.hasNextPage && loadNextPage()),
     reload: () => void query.refetch(),
