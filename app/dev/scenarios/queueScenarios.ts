@@ -3,7 +3,12 @@ import { buildLibraryPhoto } from '../fakes/fakePhotoSource';
 import { SPEEDS_MPS } from '../generators/generateTrack';
 import { insertPositionBacklog } from '../seeding/insertPositionBacklog';
 import { addPhotos, addWorkout, recordTrack } from '../seeding/seedData';
-import { hideTable, pairInManualMode, sendWithReply, startHangingSend } from '../seeding/seedQueue';
+import {
+  hidePositionsTable,
+  pairInManualMode,
+  sendWithReply,
+  startHangingSend,
+} from '../seeding/seedQueue';
 import type { Scenario, ScenarioApp } from './scenario';
 import { openTab, press, runAction, swipeLeft, waitForText, type Step } from './steps';
 
@@ -80,10 +85,6 @@ export const QUEUE_SCENARIOS: Scenario[] = [
   {
     name: 'queue-error',
     seed: pairInManualMode,
-    steps: [
-      runAction((app) => hideTable(app, 'photos')),
-      openTab('Queue'),
-      waitForText('Can’t show the queue'),
-    ],
+    steps: [openTab('Queue'), runAction(hidePositionsTable), waitForText('Can’t show the queue')],
   },
 ];

@@ -3,7 +3,7 @@ import { sendNow } from '../../src/services/sendNow';
 import { SPEEDS_MPS } from '../generators/generateTrack';
 import { insertPositionBacklog } from '../seeding/insertPositionBacklog';
 import { recordTrack } from '../seeding/seedData';
-import { hideTable, pairInManualMode, sendWithReply } from '../seeding/seedQueue';
+import { hidePositionsTable, pairInManualMode, sendWithReply } from '../seeding/seedQueue';
 import type { Scenario, ScenarioApp } from './scenario';
 import { openTab, press, runAction, waitForText, type Step } from './steps';
 
@@ -38,11 +38,11 @@ async function seedOneTrip(app: ScenarioApp): Promise<void> {
 const sendEverything = runAction((app) => sendNow(app.context));
 
 export const TRIP_SCENARIOS: Scenario[] = [
-  buildTripScenario('trips-filled'),
+  buildTripScenario('trips-filled', [waitForText(/^Saturday/)]),
   {
     name: 'trips-200000-positions',
     seed: (app) => insertPositionBacklog(app, 200_000),
-    steps: OPEN_TRIPS_STEPS,
+    steps: [...OPEN_TRIPS_STEPS, waitForText(/^Friday/)],
   },
   {
     name: 'trips-empty',
@@ -53,10 +53,8 @@ export const TRIP_SCENARIOS: Scenario[] = [
     name: 'trips-error',
     seed: seedOneTrip,
     steps: [
-      openTab('Queue'),
-      waitForText(/^Show all/),
-      runAction((app) => hideTable(app, 'positions')),
-      press(/^Show all/),
+      ...OPEN_TRIPS_STEPS,
+      runAction(hidePositionsTable),
       waitForText('Can’t show your trips'),
     ],
   },

@@ -1,8 +1,10 @@
 /** Brings queued items into their states through real send cycles, for scenarios. */
+import { notifyChange } from '../../src/services/context';
 import { sendNow } from '../../src/services/sendNow';
 import type { FakeReply } from '../fakes/fakeHttpClient';
 import type { ScenarioApp } from '../scenarios/scenario';
 import { pairServer, setMode } from './seedData';
+import type { SimulatedApp } from './simulatedApp';
 
 /** Manual mode keeps the items in the queue when the app opens. */
 export async function pairInManualMode(app: ScenarioApp): Promise<void> {
@@ -27,7 +29,8 @@ export async function startHangingSend({ context, server }: ScenarioApp): Promis
   }
 }
 
-/** Makes every later read of `table` fail, as a damaged database file would. */
-export async function hideTable({ context }: ScenarioApp, table: string): Promise<void> {
-  await context.database.execute(`ALTER TABLE ${table} RENAME TO hidden_${table}`);
+/** Makes every read of the positions fail, as a damaged database file would. */
+export async function hidePositionsTable({ context }: SimulatedApp): Promise<void> {
+  await context.database.execute('ALTER TABLE positions RENAME TO hidden_positions');
+  notifyChange(context);
 }

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { ServiceContext } from '../../src/services/context';
 
-/** Matches the accessible name of a row in the Queue or in a trip, which ends with its badge. */
+/** Matches a row of the Queue or of a trip by its badge. */
 export const PENDING_ROW = /Pending$/;
 
 export async function findFirstRow(name: RegExp) {

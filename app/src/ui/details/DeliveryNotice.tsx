@@ -54,7 +54,13 @@ export function DeliveryNotice({ state, lastError, retry }: DeliveryNoticeProps)
           title="Could not be sent"
           message={`${lastError ?? ''} It stays on this phone until you retry or delete it.`.trim()}
         >
-          <Button label="Retry" icon={RotateCw} isCompact onPress={() => runRetry(retry)} />
+          <Button
+            label="Retry"
+            icon={RotateCw}
+            variant="surface"
+            isCompact
+            onPress={() => runRetry(retry)}
+          />
         </Notice>
       );
   }

@@ -16,7 +16,7 @@ export function HeartRateCard({ workout, samples }: HeartRateCardProps) {
       <Card isFlush>
         <ListRow
           title="No heart rate"
-          subtitle="None was recorded, or this app may not read it."
+          subtitle="None was recorded, or this app has no permission to read it."
           leading={<IconTile glyph={HeartOff} tone="neutral" />}
         />
       </Card>

@@ -1,8 +1,10 @@
+import Camera from 'lucide-react-native/icons/camera';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 
 import { retryItem } from '../../services/editQueue';
 import { Button } from '../components/Button';
+import { IconTile } from '../components/Icon';
 import { Screen } from '../components/Screen';
 import { useGoBackIfFocused } from '../navigation/useGoBackIfFocused';
 import { EntryIcon } from '../queue/EntryIcon';
@@ -26,7 +28,13 @@ export function ItemDetailScreen({ entry, title, subtitle, children }: ItemDetai
     <>
       <Screen>
         <DetailHeader
-          icon={<EntryIcon entry={entry} />}
+          icon={
+            entry.kind === 'photos' ? (
+              <IconTile glyph={Camera} tone="photo" />
+            ) : (
+              <EntryIcon entry={entry} />
+            )
+          }
           title={title}
           subtitle={subtitle}
           state={state}

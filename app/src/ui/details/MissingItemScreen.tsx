@@ -12,7 +12,7 @@ export function MissingItemScreen({ noun }: { noun: string }) {
       <EmptyState
         icon={Inbox}
         title="No longer waiting"
-        message={`This ${noun} was sent to your server, or deleted.`}
+        message={`This ${noun} was sent or deleted.`}
       >
         <Button label="Go back" variant="tinted" onPress={() => navigation.goBack()} />
       </EmptyState>

@@ -70,7 +70,7 @@ export function WorkoutScreen({ route: { params } }: StackScreenProps<'Workout'>
           <ThemedMap
             segments={route.segments}
             tone="workout"
-            height={240}
+            height={216}
             accessibilityLabel="Map of the workout’s route"
           />
         )}

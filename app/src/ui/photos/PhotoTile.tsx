@@ -13,11 +13,13 @@ import { useAppNavigation } from '../navigation/routes';
 import { formatPhotoTime, getPhotoCoordinates } from '../queue/queueEntry';
 import { useNowMs } from '../state/appState';
 import { useLocale } from '../state/uiPorts';
-import { FLOATING_SHADOW, PRESSED_OPACITY, radius, spacing } from '../theme/tokens';
-import { useTheme } from '../theme/useTheme';
+import { FLOATING_SHADOW, LIGHT_THEME, PRESSED_OPACITY, radius, spacing } from '../theme/tokens';
 import { PhotoImage } from './PhotoImage';
 
 const OVERLAY_INSET = 6;
+
+/** A picture looks the same in both themes, and the dark theme's pale tones vanish against a sky. */
+const OVERLAY_COLORS = LIGHT_THEME.colors;
 
 const STATE_GLYPHS: Record<ItemState, IconGlyph> = {
   pending: Clock,
@@ -28,11 +30,9 @@ const STATE_GLYPHS: Record<ItemState, IconGlyph> = {
 
 export function PhotoTile({ photo }: { photo: Photo }) {
   const navigation = useAppNavigation();
-  const { colors } = useTheme();
   const time = formatPhotoTime(photo, useNowMs(), useLocale());
   const { label, tone } = ITEM_STATE_APPEARANCES[photo.state];
   const hasCoordinates = getPhotoCoordinates(photo) !== null;
-  const isPending = photo.state === 'pending';
   return (
     <Pressable
       role="button"
@@ -41,15 +41,11 @@ export function PhotoTile({ photo }: { photo: Photo }) {
       style={({ pressed }) => pressed && styles.pressed}
     >
       <PhotoImage photo={photo} style={styles.image} />
-      <View style={[styles.stateMark, { backgroundColor: colors[isPending ? 'toast' : tone] }]}>
-        <Icon
-          glyph={STATE_GLYPHS[photo.state]}
-          color={isPending ? 'onToast' : 'onTone'}
-          size={15}
-        />
+      <View style={[styles.stateMark, { backgroundColor: OVERLAY_COLORS[tone] }]}>
+        <Icon glyph={STATE_GLYPHS[photo.state]} color="onToast" size={14} />
       </View>
       {!hasCoordinates && (
-        <View style={[styles.note, { backgroundColor: colors.toast }]}>
+        <View style={styles.note}>
           <Icon glyph={MapPinOff} color="onToast" size={12} />
           <Text
             variant="caption"
@@ -72,7 +68,9 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: OVERLAY_INSET,
     right: OVERLAY_INSET,
-    padding: 5,
+    padding: 4,
+    borderWidth: 1.5,
+    borderColor: OVERLAY_COLORS.surface,
     borderRadius: radius.pill,
     boxShadow: FLOATING_SHADOW,
   },
@@ -87,6 +85,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 7,
     paddingVertical: spacing.tiny,
     borderRadius: radius.tile,
+    backgroundColor: OVERLAY_COLORS.toast,
   },
   noteText: { flexShrink: 1 },
 });

@@ -1,4 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
+import { StyleSheet, View } from 'react-native';
 
 import { pickAndQueuePhotos } from '../../services/queuePhotos';
 import { Button } from '../components/Button';
@@ -8,6 +9,7 @@ import { showToast } from '../components/Toast';
 import { useRuntime } from '../state/appState';
 import { useLocale, useUiPorts } from '../state/uiPorts';
 import { useAction } from '../state/useAction';
+import { spacing } from '../theme/tokens';
 import { describePickReport } from './describePickReport';
 
 /** Turns into a progress bar while the picked photos are prepared. */
@@ -30,10 +32,17 @@ export function PickPhotosButton() {
   if (progress !== null) {
     const { completedCount, totalCount } = progress;
     return (
-      <Card>
-        <ProgressBar label={`Preparing ${completedCount + 1} of ${totalCount}`} {...progress} />
+      <Card isFlush>
+        <View style={styles.progress}>
+          <ProgressBar label={`Preparing ${completedCount + 1} of ${totalCount}`} {...progress} />
+        </View>
       </Card>
     );
   }
   return <Button label="Pick photos" icon={Plus} isBusy={isRunning} onPress={pickPhotos} />;
 }
+
+const styles = StyleSheet.create({
+  // As tall as the button, so that the grid below does not move.
+  progress: { paddingHorizontal: spacing.large, paddingTop: 7, paddingBottom: 11 },
+});

@@ -44,11 +44,13 @@ export function describeEntry(
       };
     case 'workouts':
       return {
-        title: formatActivityType(item.activityType),
+        title: joinDetails([
+          formatActivityType(item.activityType),
+          item.distanceM !== null && formatDistance(item.distanceM, locale),
+        ]),
         subtitle: joinDetails([
           formatDayAndTime(item.startMs, nowMs, locale),
           formatDuration(item.endMs - item.startMs),
-          item.distanceM !== null && formatDistance(item.distanceM, locale),
         ]),
       };
     case 'photos': {

@@ -13,7 +13,7 @@ import { useDeletionSheet } from './useDeletionSheet';
 
 const DELETION_TEXTS: Record<ItemKind, { warning: string; result: string }> = {
   positions: {
-    warning: 'It will not be sent to your server. This can’t be undone.',
+    warning: 'It will not be sent. This can’t be undone.',
     result: 'Position deleted',
   },
   workouts: {

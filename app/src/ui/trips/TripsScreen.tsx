@@ -1,5 +1,5 @@
 import Route from 'lucide-react-native/icons/route';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import type { ServiceContext } from '../../services/context';
@@ -46,17 +46,16 @@ function TripRow({ trip: { startMs, endMs, track, state } }: { trip: Trip }) {
 
 export function TripsScreen() {
   const pages = useLivePages(['trips'], loadTripPage);
-  const { items: trips, hasMore, isError } = pages;
+  const { items: trips, hasMore, isFetching, isError } = pages;
   const { height } = useWindowDimensions();
 
   // A list that is too short to scroll does not report its end again after it grows.
   const isUnderfilled = trips !== undefined && trips.length * MIN_ROW_HEIGHT < height;
-  const loadOlderDay = useEffectEvent(pages.loadMore);
   useEffect(() => {
-    if (isUnderfilled && hasMore && !isError) {
-      loadOlderDay();
+    if (isUnderfilled && hasMore && !isFetching && !isError) {
+      pages.loadMore();
     }
-  }, [isUnderfilled, hasMore, isError, trips]);
+  });
 
   if (trips === undefined || isError) {
     return <QueryFallbackScreen errorTitle="Can’t show your trips" query={pages} />;
