@@ -16,6 +16,7 @@ const STEP_TIMEOUT_MS = 45_000;
 const PRESSABLE_ROLES = ['button', 'radio', 'switch', 'checkbox', 'tab', 'link', 'menuitem'];
 const SWIPE_DISTANCE_PX = 140;
 const SWIPE_MOVE_COUNT = 10;
+const TITLE_BAR_MARGIN_PX = 56;
 const IDLE_DURATION_MS = 500;
 const MAX_IDLE_WAIT_MS = 3000;
 
@@ -90,6 +91,16 @@ async function swipeElementLeft(element: HTMLElement): Promise<void> {
   await dispatchPointerEvent('pointerup', SWIPE_DISTANCE_PX);
 }
 
+/** `scrollIntoView` would also scroll the page, which moves the whole app. */
+function scrollElementToTop(element: HTMLElement): void {
+  let list = element.parentElement;
+  while (list !== null && getComputedStyle(list).overflowY !== 'auto') {
+    list = list.parentElement;
+  }
+  const { top } = element.getBoundingClientRect();
+  list?.scrollBy(0, top - list.getBoundingClientRect().top - TITLE_BAR_MARGIN_PX);
+}
+
 /** Resolves once no element or text has changed for `IDLE_DURATION_MS`. */
 async function waitForIdleDom(): Promise<void> {
   const startMs = performance.now();
@@ -123,7 +134,7 @@ async function performStep(step: Step, loadApp: () => Promise<ScenarioApp>): Pro
       return swipeElementLeft(await findByTextOrLabel(step.text));
     case 'scroll':
       await waitForIdleDom();
-      return (await findByTextOrLabel(step.text)).scrollIntoView({ block: 'start' });
+      return scrollElementToTop(await findByTextOrLabel(step.text));
     case 'wait':
       return findByTextOrLabel(step.text);
     case 'run':
