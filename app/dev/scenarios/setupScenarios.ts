@@ -45,7 +45,7 @@ function createPermissionScenario(
   health: ScenarioApp['device']['health']['access'],
   photos: ScenarioApp['device']['photoSource']['access'],
 ): Scenario {
-  return createSetupScenario(name, [scrollTo('Test connection')], ({ device }) => {
+  return createSetupScenario(name, [scrollTo('Recording')], ({ device }) => {
     Object.assign(device.location.access, location);
     device.health.access = health;
     device.photoSource.access = photos;

@@ -27,7 +27,11 @@ function withholdFix({ device }: ScenarioApp): void {
 export const ZONE_SCENARIOS: Scenario[] = [
   createSetupScenario('zones-empty', [scrollTo('Look back')]),
   {
-    ...createSetupScenario('zones-list', [scrollTo('Permissions')], addZones),
+    ...createSetupScenario(
+      'zones-list',
+      [runAction(({ device }) => device.location.moveBy(10)), scrollTo('Permissions')],
+      addZones,
+    ),
     hasNarrowScreenshot: true,
   },
   createSetupScenario('zone-new', [ADD_ZONE, waitForText(/^Map of the zone/)]),

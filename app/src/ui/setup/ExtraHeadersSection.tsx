@@ -1,12 +1,13 @@
-import Plus from 'lucide-react-native/icons/plus';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MAX_EXTRA_HEADER_COUNT } from '../../domain/extraHeaders';
 import { Button } from '../components/Button';
 import { RowGroup } from '../components/Card';
+import { AddRow } from '../components/form/AddRow';
 import { TextField } from '../components/form/TextField';
-import { Icon } from '../components/Icon';
+import { IconTile } from '../components/Icon';
 import { ListRow } from '../components/ListRow';
 import { Section } from '../components/Section';
 import { Text } from '../components/Text';
@@ -23,7 +24,8 @@ export function ExtraHeadersSection({ form }: { form: ServerForm }) {
           <RowGroup>
             <ListRow
               title="Extra headers"
-              subtitle="For a server behind a proxy such as Cloudflare Access. They are stored securely and sent with every request."
+              subtitle="Sent with every request, for a proxy such as Cloudflare Access."
+              leading={<IconTile glyph={KeyRound} tone="neutral" />}
             />
             {headers.map((header, index) => (
               <HeaderFields
@@ -36,10 +38,8 @@ export function ExtraHeadersSection({ form }: { form: ServerForm }) {
               />
             ))}
             {headers.length < MAX_EXTRA_HEADER_COUNT && (
-              <ListRow
-                title="Add header"
-                titleTone="accent"
-                leading={<Icon glyph={Plus} color="accent" />}
+              <AddRow
+                label="Add header"
                 onPress={() => {
                   setAddedIndex(headers.length);
                   field.pushValue({ name: '', value: '' }, { dontValidate: true });

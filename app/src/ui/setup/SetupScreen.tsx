@@ -11,7 +11,7 @@ import { PreferenceSections } from './PreferenceSections';
 import { ServerSection } from './ServerSection';
 import { SetupFooter } from './SetupFooter';
 import { FirstLaunchNotice } from './SetupNotices';
-import { EMPTY_SERVER_VALUES, loadStoredServer, type StoredServer } from './setupValues';
+import { loadStoredServer, type StoredServer } from './setupValues';
 import { useSetupForm } from './useSetupForm';
 
 export function SetupScreen() {
@@ -34,7 +34,7 @@ export function SetupScreen() {
 
 function SetupForm({ storedServer }: { storedServer: StoredServer }) {
   const setup = useSetupForm(storedServer);
-  const { serverForm, preferencesForm, save } = setup;
+  const { serverForm, preferencesForm } = setup;
   const { startLocationFlow, locationSheet } = useLocationPermissionFlow();
   return (
     <FormScreen
@@ -43,8 +43,7 @@ function SetupForm({ storedServer }: { storedServer: StoredServer }) {
       footer={
         <SetupFooter
           hasChanges={serverForm.hasChanges || preferencesForm.hasChanges}
-          isSaving={save.isPending}
-          hasSaveFailed={save.isError}
+          save={setup.save}
           onSave={() => void setup.submitSave()}
           onDiscard={setup.discardChanges}
         />
@@ -61,7 +60,7 @@ function SetupForm({ storedServer }: { storedServer: StoredServer }) {
       <PermissionsSection onAllowLocation={startLocationFlow} />
       <ZonesSection />
       <ExtraHeadersSection form={serverForm} />
-      <ForgetServerRow onForgotten={() => serverForm.resetForm(EMPTY_SERVER_VALUES)} />
+      <ForgetServerRow onForgotten={setup.clearServerForm} />
       {setup.httpWarningSheet}
       {locationSheet}
     </FormScreen>

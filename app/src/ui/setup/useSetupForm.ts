@@ -1,5 +1,6 @@
-import { useState } from 'react';
-import { Keyboard } from 'react-native';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 
 import type { IssueCode } from '../../domain/issues';
 import type { Preferences } from '../../domain/settings';
@@ -8,12 +9,11 @@ import type { ServiceContext } from '../../services/context';
 import { savePreferences, saveServer } from '../../services/saveSettings';
 import { createFormFocus } from '../components/form/formFocus';
 import { useSchemaForm, type FieldError } from '../components/form/useSchemaForm';
-import { showToast } from '../components/Toast';
 import { useStatus } from '../state/appState';
 import { useUiPorts } from '../state/uiPorts';
 import { useServiceMutation } from '../state/useServiceMutation';
 import { describeRemovedHeaders } from './serverText';
-import { convertPreferencesToValues, type StoredServer } from './setupValues';
+import { convertPreferencesToValues, EMPTY_SERVER_VALUES, type StoredServer } from './setupValues';
 import { useConnectionTest } from './useConnectionTest';
 import { useHttpWarning } from './useHttpWarning';
 import { useServerForm } from './useServerForm';
@@ -23,6 +23,8 @@ const RETRIED_ISSUE_CODES: IssueCode[] = ['token_refused', 'server_unreachable',
 const SERVER_ISSUE_CODES: IssueCode[] = [...RETRIED_ISSUE_CODES, 'no_server', 'token_unreadable'];
 
 type SetupChanges = { server?: ServerConfig; preferences?: Preferences };
+
+export type SetupSave = ReturnType<typeof useSetupForm>['save'];
 
 /** The server and the preferences are two forms, as a user without a server can save the second. */
 export function useSetupForm(storedServer: StoredServer) {
@@ -38,6 +40,9 @@ export function useSetupForm(storedServer: StoredServer) {
   const save = useServiceMutation('saveSetup', saveChanges);
   const { runAfterHttpWarning, httpWarningSheet } = useHttpWarning();
   const hasServer = settings.serverUrl !== null;
+  const resetSave = save.reset;
+  // The result of a save is out of date by the next visit to the tab.
+  useFocusEffect(useCallback(() => resetSave, [resetSave]));
 
   async function saveChanges(context: ServiceContext, { server, preferences }: SetupChanges) {
     if (preferences) {
@@ -48,16 +53,14 @@ export function useSetupForm(storedServer: StoredServer) {
     serverForm.resetForm(savedServer);
     const removedCount =
       server && savedServer ? server.extraHeaders.length - savedServer.extraHeaders.length : 0;
+    const warning = removedCount > 0 ? describeRemovedHeaders(removedCount) : undefined;
     playHaptic('success');
-    showToast(
-      removedCount > 0
-        ? { kind: 'warning', title: 'Saved', message: describeRemovedHeaders(removedCount) }
-        : { kind: 'success', title: 'Saved' },
-    );
+    AccessibilityInfo.announceForAccessibility(`Saved. ${warning ?? ''}`);
     if (server && !hasServer) {
       // The next step of the first launch is at the top.
       focus.scrollToTop();
     }
+    return { warning };
   }
 
   function rejectInput(error: FieldError): void {
@@ -98,6 +101,11 @@ export function useSetupForm(storedServer: StoredServer) {
     save.reset();
   }
 
+  function clearServerForm(): void {
+    serverForm.resetForm(EMPTY_SERVER_VALUES);
+    save.reset();
+  }
+
   return {
     focus,
     serverForm,
@@ -109,5 +117,6 @@ export function useSetupForm(storedServer: StoredServer) {
     submitSave,
     submitTest,
     discardChanges,
+    clearServerForm,
   };
 }

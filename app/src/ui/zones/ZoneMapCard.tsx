@@ -17,7 +17,7 @@ import { spacing } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import type { ZoneCenter } from './useZoneCenter';
 
-const MAP_HEIGHT = 248;
+const MAP_HEIGHT = 232;
 const CAPTION_MIN_HEIGHT = 44;
 const NO_SEGMENTS: TrackPoint[][] = [];
 
@@ -33,7 +33,7 @@ export function ZoneMapCard({ center, radiusM, onRetry }: ZoneMapCardProps) {
         <LocationPrompt
           emblem={<ActivityIndicator aria-hidden size="large" color={colors.accent} />}
           title="Finding your location…"
-          message="The zone goes around where you are now."
+          message="The zone goes around this spot."
         />
       )}
       {center.state === 'no_permission' && (

@@ -1,8 +1,8 @@
-import Plus from 'lucide-react-native/icons/plus';
 import Shield from 'lucide-react-native/icons/shield';
 
 import { RowGroup } from '../components/Card';
-import { Icon, IconTile } from '../components/Icon';
+import { AddRow } from '../components/form/AddRow';
+import { IconTile } from '../components/Icon';
 import { ListRow } from '../components/ListRow';
 import { Section } from '../components/Section';
 import { formatNumber, joinDetails, joinQuantity } from '../format/numbers';
@@ -37,12 +37,7 @@ export function ZonesSection() {
             onPress={() => navigation.navigate('Zone', { zoneId: id })}
           />
         ))}
-        <ListRow
-          title="Add private zone"
-          titleTone="accent"
-          leading={<Icon glyph={Plus} color="accent" />}
-          onPress={() => navigation.navigate('Zone', {})}
-        />
+        <AddRow label="Add private zone" onPress={() => navigation.navigate('Zone', {})} />
       </RowGroup>
     </Section>
   );

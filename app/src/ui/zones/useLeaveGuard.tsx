@@ -40,7 +40,7 @@ export function useLeaveGuard(hasChanges: boolean) {
       icon={PencilOff}
       tone="danger"
       title="Discard your changes?"
-      message="What you entered for this zone is not saved yet."
+      message="They are not saved yet."
       confirmLabel="Discard changes"
       cancelLabel="Keep editing"
       onConfirm={discardChanges}
