@@ -21,12 +21,13 @@ async function seedDeliveredMorning(app: ScenarioApp): Promise<void> {
   await pairServer(app);
   await runInPast(app, 12 * MINUTE_MS, async () => {
     await addWorkout(app);
-    await recordTrack(app, 152);
+    await recordTrack(app, 152, { bearingDegrees: 98 });
     await sendNow(app.context);
   });
 }
 
-const recordLatestPositions = (app: ScenarioApp) => recordTrack(app, 16, { seed: 2 });
+const recordLatestPositions = (app: ScenarioApp) =>
+  recordTrack(app, 16, { seed: 3, bearingDegrees: 80 });
 
 async function seedManualQueue(app: ScenarioApp): Promise<void> {
   await setMode(app, 'manual');
@@ -49,6 +50,7 @@ function buildMorningScenario(
       await recordLatestPositions(app);
       await change(app);
     },
+    steps: [runAction(waitForIdle), waitForText('Distance')],
     ...options,
   };
 }
@@ -134,6 +136,7 @@ const OVERVIEW_SCENARIOS: Scenario[] = [
       await addWorkout(app);
       await recordTrack(app, 1);
     },
+    steps: [waitForText(/^Last sent/)],
   },
   { name: 'status-several-trips', seed: seedSeveralTrips },
   {
@@ -155,7 +158,7 @@ const OVERVIEW_SCENARIOS: Scenario[] = [
     },
   },
   buildMorningScenario('private-zone', ({ context, device }) =>
-    saveZone(context, { ...device.location.coordinates, name: 'Office', radiusM: 500 }),
+    saveZone(context, { ...device.location.coordinates, name: 'Office', radiusM: 800 }),
   ),
   {
     name: 'status-health-hint',
@@ -164,7 +167,7 @@ const OVERVIEW_SCENARIOS: Scenario[] = [
       await pairServer(app);
       await recordTrack(app, 120);
     },
-    steps: [scrollTo('No workouts found yet')],
+    steps: [waitForText(/^Last sent/), scrollTo('No workouts found yet')],
   },
   buildMorningScenario(
     'route-consent',
@@ -227,7 +230,7 @@ const ISSUE_SCENARIOS: Scenario[] = [
       device.health.access = 'denied';
       server.reply(401);
     },
-    { hasNarrowScreenshot: true },
+    { hasNarrowScreenshot: true, steps: [waitForText('Server refused the token')] },
   ),
   buildMorningScenario('location-explanation', resetLocationPermission, {
     hasNarrowScreenshot: true,

@@ -24,7 +24,10 @@ type AppProps = {
 export function App({ loadContext, uiPorts }: AppProps) {
   const { colors } = useTheme();
   return (
-    <GestureHandlerRootView style={[styles.root, { backgroundColor: colors.background }]}>
+    <GestureHandlerRootView
+      role="main"
+      style={[styles.root, { backgroundColor: colors.background }]}
+    >
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <UiPortsContext value={uiPorts}>
           <StatusBar style="auto" />

@@ -123,7 +123,7 @@ describe('scale marks', () => {
   });
 
   test('labels meridians beyond 180° as western longitudes', () => {
-    const { meridians } = buildGraticule(fitTrack(ANTIMERIDIAN_TRACK).viewport, locale);
+    const { meridians } = buildGraticule(fitTrack(ANTIMERIDIAN_TRACK).viewport, 170, locale);
 
     expect(meridians.at(-1).label).toBe('179.99°\u00A0W');
   });
@@ -135,12 +135,30 @@ describe('time labels', () => {
   test('moves a label to the side that the track leaves free', () => {
     const southwardLine = [anchor, { x: 200, y: 280 }];
 
-    const [box] = layOutLabels([{ anchor, text: '08:12' }], [southwardLine], SIZE);
+    const [box] = layOutLabels(
+      [{ anchor, text: '08:12' }],
+      { lines: [southwardLine], markers: [] },
+      SIZE,
+    );
+
+    expect(box.y + box.height).toBeLessThan(anchor.y);
+  });
+
+  test('keeps a label off a nearby marker', () => {
+    const markers = [{ x: 200, y: 170 }];
+
+    const [box] = layOutLabels([{ anchor, text: '08:12' }], { lines: [], markers }, SIZE);
 
     expect(box.y + box.height).toBeLessThan(anchor.y);
   });
 
   test('omits the label of a point outside the map', () => {
-    expect(layOutLabels([{ anchor: { x: -90, y: 150 }, text: '08:12' }], [], SIZE)).toEqual([]);
+    expect(
+      layOutLabels(
+        [{ anchor: { x: -90, y: 150 }, text: '08:12' }],
+        { lines: [], markers: [] },
+        SIZE,
+      ),
+    ).toEqual([]);
   });
 });

@@ -10,6 +10,8 @@ import { Text } from './Text';
 type ListRowProps = Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityAction'> & {
   title: string;
   titleTone?: Tone;
+  /** At the end of the title's line, which leaves the full width to the subtitle. */
+  titleDetail?: string;
   subtitle?: string;
   subtitleTone?: Tone;
   leading?: ReactNode;
@@ -24,6 +26,7 @@ type ListRowProps = Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessi
 export function ListRow({
   title,
   titleTone,
+  titleDetail,
   subtitle,
   subtitleTone = 'neutral',
   leading,
@@ -39,9 +42,16 @@ export function ListRow({
     <>
       {leading && <View style={children ? styles.topAligned : null}>{leading}</View>}
       <View style={styles.text}>
-        <Text variant="label" color={titleTone}>
-          {title}
-        </Text>
+        <View style={styles.titleLine}>
+          <Text variant="label" color={titleTone} style={styles.text}>
+            {title}
+          </Text>
+          {titleDetail !== undefined && (
+            <Text variant="detail" color="neutral" isTabular>
+              {titleDetail}
+            </Text>
+          )}
+        </View>
         {subtitle !== undefined && (
           <Text variant="detail" color={subtitleTone}>
             {subtitle}
@@ -83,5 +93,6 @@ const styles = StyleSheet.create({
   },
   topAligned: { alignSelf: 'flex-start' },
   text: { flex: 1 },
+  titleLine: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.small },
   wrappedTrailing: { alignSelf: 'flex-start', marginTop: spacing.tiny },
 });

@@ -42,6 +42,8 @@ function ScreenFrame({ title, footer, renderScroller }: ScreenFrameProps) {
       styles.content,
       { paddingBottom: spacing.xLarge + (footer ? 0 : bottomInset) },
     ],
+    // Lets a hardware keyboard scroll a screen that has no control.
+    tabIndex: 0,
     keyboardShouldPersistTaps: 'handled',
     scrollEventThrottle: 32,
     onScroll: ({ nativeEvent }) =>

@@ -46,7 +46,6 @@ export function SegmentedControl<Value extends string | number>({
             onPress={() => !isSelected && onChange(option.value)}
             style={({ pressed }) => [
               styles.segment,
-              !isLargeText && styles.equalWidth,
               isSelected && { backgroundColor: colors.raised, boxShadow: FLOATING_SHADOW },
               pressed && !isSelected && styles.pressed,
             ]}
@@ -66,6 +65,7 @@ const styles = StyleSheet.create({
   track: { padding: 3, borderRadius: radius.button },
   row: { flexDirection: 'row' },
   segment: {
+    flexGrow: 1,
     minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
@@ -74,6 +74,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.tiny,
     borderRadius: radius.field,
   },
-  equalWidth: { flex: 1 },
   pressed: { opacity: PRESSED_OPACITY },
 });

@@ -60,16 +60,19 @@ export function ToastHost() {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      position="bottom"
-      bottomOffset={insets.bottom + TAB_BAR_HEIGHT + spacing.medium}
-      animationConfig={{ type: 'timing', duration: isMotionReduced ? 0 : 220 }}
-    />
+    <View style={styles.host}>
+      <Toast
+        config={TOAST_CONFIG}
+        position="bottom"
+        bottomOffset={insets.bottom + TAB_BAR_HEIGHT + spacing.medium}
+        animationConfig={{ type: 'timing', duration: isMotionReduced ? 0 : 220 }}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  host: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'box-none' },
   card: {
     flexDirection: 'row',
     alignItems: 'center',

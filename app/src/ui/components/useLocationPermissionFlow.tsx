@@ -23,11 +23,11 @@ type SheetPoint = { icon: IconGlyph; text: string };
 const STEP_CONTENTS = {
   explanation: {
     icon: LocateFixed,
-    title: 'Record with the app closed',
-    message: 'Your phone will ask twice. Allow location first, then choose “Always”.',
+    title: 'Record in the background',
+    message: 'When your phone asks, allow location, then choose “Always” or “Allow all the time”.',
     confirmLabel: 'Continue',
     points: [
-      { icon: Route, text: '“Always” keeps recording while the phone is in your pocket.' },
+      { icon: Route, text: 'Trips are recorded while the phone is in your pocket.' },
       { icon: Lock, text: 'Positions go to your own server and nowhere else.' },
       { icon: Pause, text: 'Pause at any time, and nothing is recorded.' },
     ],
@@ -39,7 +39,7 @@ const STEP_CONTENTS = {
     confirmLabel: 'Open Settings',
     points: [
       { icon: MapPin, text: 'Open this app’s location permission.' },
-      { icon: CircleCheck, text: 'Choose “Always” or “Allow all the time”.' },
+      { icon: CircleCheck, text: 'Choose “Always” or “All the time”.' },
       { icon: LocateFixed, text: 'Switch on precise location.' },
     ],
   },

@@ -3,43 +3,58 @@ import { G, Path, Text as SvgText } from 'react-native-svg';
 import { useLocale } from '../state/uiPorts';
 import { fontFamilies } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
-import type { Viewport } from './projection';
-import { buildGraticule, buildScaleBar } from './scaleMarks';
+import type { Size, Viewport } from './projection';
+import { buildGraticule, buildScaleBar, type Graticule } from './scaleMarks';
 
-const EDGE_MARGIN_PX = 12;
+const EDGE_MARGIN_PX = 14;
 /** The top corners hold the controls of the screens that embed the map. */
-const CONTROL_AREA_HEIGHT_PX = 68;
-const DEGREE_LABEL_WIDTH_PX = 64;
+const CONTROL_AREA_HEIGHT_PX = 48;
+const DEGREE_LABEL_LENGTH_PX = 60;
+const MAJOR_SPACING_PX = 170;
+
+function buildGridData({ meridians, parallels }: Graticule, { width, height }: Size): string {
+  return [
+    ...meridians.map(({ offsetPx }) => `M${offsetPx} 0V${height}`),
+    ...parallels.map(({ offsetPx }) => `M0 ${offsetPx}H${width}`),
+  ].join('');
+}
 
 /** Grid lines at round degrees, and the scale bar. */
 export function GraticuleLayer({ viewport }: { viewport: Viewport }) {
   const { colors } = useTheme();
   const locale = useLocale();
   const { width, height } = viewport;
-  const { meridians, parallels } = buildGraticule(viewport, locale);
+  const { meridians, parallels } = buildGraticule(viewport, MAJOR_SPACING_PX, locale);
   const scaleBar = buildScaleBar(viewport, locale);
   const baselineY = height - EDGE_MARGIN_PX;
   const scaleBarX = width - EDGE_MARGIN_PX - scaleBar.lengthPx;
-  const gridData = [
-    ...meridians.map(({ offsetPx }) => `M${offsetPx} 0V${height}`),
-    ...parallels.map(({ offsetPx }) => `M0 ${offsetPx}H${width}`),
-  ].join('');
   const degreeLabels = [
     ...meridians
-      .filter(({ offsetPx }) => offsetPx + DEGREE_LABEL_WIDTH_PX < scaleBarX)
-      .map(({ offsetPx, label }) => ({ label, x: offsetPx + 5, y: baselineY })),
+      .filter(({ offsetPx }) => offsetPx > 20 && offsetPx + DEGREE_LABEL_LENGTH_PX < scaleBarX)
+      .map(({ offsetPx, label }) => ({
+        label,
+        transform: `translate(${offsetPx + 4} ${height - 5})`,
+      })),
     ...parallels
-      .filter(({ offsetPx }) => offsetPx > CONTROL_AREA_HEIGHT_PX && offsetPx < baselineY - 14)
-      .map(({ offsetPx, label }) => ({ label, x: EDGE_MARGIN_PX, y: offsetPx - 5 })),
+      .filter(({ offsetPx }) => offsetPx > CONTROL_AREA_HEIGHT_PX + DEGREE_LABEL_LENGTH_PX)
+      .filter(({ offsetPx }) => offsetPx < baselineY)
+      .map(({ offsetPx, label }) => ({
+        label,
+        transform: `translate(12 ${offsetPx - 4}) rotate(-90)`,
+      })),
   ];
   return (
     <G>
-      <Path d={gridData} stroke={colors.mapGrid} strokeWidth={1} />
-      {degreeLabels.map(({ label, x, y }, index) => (
+      <Path
+        d={buildGridData(buildGraticule(viewport, MAJOR_SPACING_PX / 5, locale), viewport)}
+        stroke={colors.mapGrid}
+        strokeOpacity={0.35}
+      />
+      <Path d={buildGridData({ meridians, parallels }, viewport)} stroke={colors.mapGrid} />
+      {degreeLabels.map(({ label, transform }, index) => (
         <SvgText
           key={index}
-          x={x}
-          y={y}
+          transform={transform}
           fill={colors.neutral}
           fontFamily={fontFamilies.regular}
           fontSize={9}

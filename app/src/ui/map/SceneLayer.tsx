@@ -47,6 +47,7 @@ export function SceneLayer({ scene, viewport, colors }: SceneLayerProps) {
     .map(({ anchor, timeMs }) => ({ anchor, text: formatClockTime(timeMs, locale) }));
   const pathData = lines.map(buildPathData).join('');
   const marker = scene.marker && convertToScreen(scene.marker, viewport);
+  const markers = endpoints.map(({ anchor }) => anchor).concat(marker ?? []);
 
   return (
     <G>
@@ -90,7 +91,7 @@ export function SceneLayer({ scene, viewport, colors }: SceneLayerProps) {
           <Circle cx={marker.x} cy={marker.y} r={8} stroke={colors.outline} strokeWidth={3} />
         </G>
       )}
-      {layOutLabels(labelRequests, lines, viewport).map((box, index) => (
+      {layOutLabels(labelRequests, { lines, markers }, viewport).map((box, index) => (
         <TimeLabel key={index} box={box} />
       ))}
     </G>
@@ -101,7 +102,7 @@ function TimeLabel({ box: { text, ...bounds } }: { box: LabelBox }) {
   const { colors } = useTheme();
   return (
     <G>
-      <Rect {...bounds} rx={bounds.height / 2} fill={colors.raised} stroke={colors.mapGrid} />
+      <Rect {...bounds} rx={bounds.height / 2} fill={colors.surface} stroke={colors.mapGrid} />
       <SvgText
         x={bounds.x + bounds.width / 2}
         y={bounds.y + 14}

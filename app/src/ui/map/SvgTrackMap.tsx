@@ -16,7 +16,7 @@ import { fitViewport, type Size } from './projection';
 import { SceneLayer } from './SceneLayer';
 import { useMapCamera } from './useMapCamera';
 
-const FIT_PADDING_PX = 52;
+const FIT_PADDING_PX = 48;
 const ZOOM_BUTTON_FACTOR = 2;
 
 /** A map without tiles: it makes no network request and needs no API key. */

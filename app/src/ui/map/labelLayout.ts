@@ -3,8 +3,11 @@ import type { Point, Size } from './projection';
 const LABEL_HEIGHT_PX = 20;
 const CHARACTER_WIDTH_PX = 6.6;
 const LABEL_PADDING_PX = 7;
-const ANCHOR_DISTANCE_PX = 13;
+const ANCHOR_DISTANCE_PX = 12;
 const TRACK_CLEARANCE_PX = 5;
+const MARKER_RADIUS_PX = 8;
+/** The edges of the map hold the degree labels. */
+const EDGE_MARGIN_PX = 15;
 
 export type LabelRequest = { anchor: Point; text: string };
 
@@ -32,9 +35,23 @@ function isOverlapping(left: Point & Size, right: Point & Size): boolean {
 }
 
 function isInside(box: LabelBox, size: Size): boolean {
-  return (
-    box.x >= 0 && box.y >= 0 && box.x + box.width <= size.width && box.y + box.height <= size.height
-  );
+  const marginsPx = [
+    box.x,
+    box.y,
+    size.width - box.x - box.width,
+    size.height - box.y - box.height,
+  ];
+  return Math.min(...marginsPx) >= EDGE_MARGIN_PX;
+}
+
+function getMarkerBounds({ x, y }: Point): Point & Size {
+  const diameterPx = 2 * MARKER_RADIUS_PX;
+  return {
+    x: x - MARKER_RADIUS_PX,
+    y: y - MARKER_RADIUS_PX,
+    width: diameterPx,
+    height: diameterPx,
+  };
 }
 
 /** Compares with the bounding box of each line piece, which is exact enough to rank candidates. */
@@ -55,12 +72,18 @@ function countCoveredPieces(box: LabelBox, lines: Point[][]): number {
   return coveredCount;
 }
 
-/** Puts each label where it covers the least of `lines`, and omits one that has no free side. */
-export function layOutLabels(requests: LabelRequest[], lines: Point[][], size: Size): LabelBox[] {
+/** A label covers no marker, no other label and the least of `lines`, or it is omitted. */
+export function layOutLabels(
+  requests: LabelRequest[],
+  { lines, markers }: { lines: Point[][]; markers: Point[] },
+  size: Size,
+): LabelBox[] {
+  const markerBounds = markers.map(getMarkerBounds);
   const boxes: LabelBox[] = [];
   for (const request of requests) {
+    const obstacles = [...markerBounds, ...boxes];
     const [best] = listCandidateBoxes(request)
-      .filter((box) => isInside(box, size) && !boxes.some((other) => isOverlapping(box, other)))
+      .filter((box) => isInside(box, size) && !obstacles.some((other) => isOverlapping(box, other)))
       .map((box) => ({ box, coveredCount: countCoveredPieces(box, lines) }))
       .sort((left, right) => left.coveredCount - right.coveredCount);
     if (best) {

@@ -11,10 +11,11 @@ import {
   type Viewport,
 } from './projection';
 
-const MAX_GRID_SPACING_PX = 170;
 const MAX_SCALE_BAR_LENGTH_PX = 96;
 
-export type GridLine = { offsetPx: number; label: string };
+type GridLine = { offsetPx: number; label: string };
+
+export type Graticule = { meridians: GridLine[]; parallels: GridLine[] };
 
 /** The largest of 1, 2 or 5 times a power of ten that does not exceed `limit`. */
 function findRoundStep(limit: number): number {
@@ -22,8 +23,8 @@ function findRoundStep(limit: number): number {
   return magnitude * ([5, 2].find((factor) => factor * magnitude <= limit) ?? 1);
 }
 
-function listRoundDegrees(min: number, max: number, lengthPx: number) {
-  const step = findRoundStep(((max - min) * MAX_GRID_SPACING_PX) / lengthPx);
+function listRoundDegrees(min: number, max: number, minStepCount: number) {
+  const step = findRoundStep((max - min) / minStepCount);
   const firstIndex = Math.ceil(min / step);
   const length = Math.floor(max / step) - firstIndex + 1;
   return {
@@ -35,16 +36,17 @@ function listRoundDegrees(min: number, max: number, lengthPx: number) {
 /** Meridians and parallels at round degrees. */
 export function buildGraticule(
   viewport: Viewport,
+  maxSpacingPx: number,
   locale: LocalePreferences,
-): { meridians: GridLine[]; parallels: GridLine[] } {
+): Graticule {
   const { width, height } = viewport;
   const northWest = convertToWorld({ x: 0, y: 0 }, viewport);
   const southEast = convertToWorld({ x: width, y: height }, viewport);
-  const longitudes = listRoundDegrees(northWest.x, southEast.x, width);
+  const longitudes = listRoundDegrees(northWest.x, southEast.x, width / maxSpacingPx);
   const latitudes = listRoundDegrees(
     convertWorldYToLatitude(southEast.y),
     convertWorldYToLatitude(northWest.y),
-    height,
+    height / maxSpacingPx,
   );
   return {
     meridians: longitudes.values.map((lon) => ({

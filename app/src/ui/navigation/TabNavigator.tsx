@@ -12,7 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { countAllWaiting } from '../../domain/queue';
 import { Icon, type IconGlyph } from '../components/Icon';
 import { Text } from '../components/Text';
-import { formatCompactCount, formatNumber } from '../format/numbers';
+import { formatCompactCount } from '../format/numbers';
 import { PhotosScreen } from '../photos/PhotosScreen';
 import { QueueScreen } from '../queue/QueueScreen';
 import { SetupScreen } from '../setup/SetupScreen';
@@ -41,30 +41,34 @@ export function TabNavigator() {
   const locale = useLocale();
   const hasServer = useMirror(({ status }) => status.settings.serverUrl !== null);
   const waitingCount = useMirror(({ status }) => countAllWaiting(status.counts));
+  const badgeLabel = formatCompactCount(waitingCount, locale);
 
   function getTabOptions(name: keyof TabParams): BottomTabNavigationOptions {
     const hasBadge = name === 'Queue' && waitingCount > 0;
     return {
       headerShown: false,
       tabBarLabelPosition: 'below-icon',
-      tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, borderTopColor: colors.divider },
-      tabBarAccessibilityLabel: hasBadge
-        ? `${name}, ${formatNumber(waitingCount, locale)} waiting`
-        : name,
+      tabBarStyle: {
+        height: TAB_BAR_HEIGHT + insets.bottom,
+        paddingTop: 3,
+        borderTopColor: colors.divider,
+      },
+      tabBarAccessibilityLabel: hasBadge ? `${name}, ${badgeLabel} waiting` : name,
       tabBarIcon: ({ focused }) => (
-        <View>
-          <Icon glyph={TAB_ICONS[name]} color={focused ? 'accent' : 'neutral'} size={24} />
-          {hasBadge && <TabBadge label={formatCompactCount(waitingCount, locale)} />}
-        </View>
+        <Icon glyph={TAB_ICONS[name]} color={focused ? 'accent' : 'neutral'} size={24} />
       ),
+      // The badge follows the name, so that the visible text reads like the accessibility label.
       tabBarLabel: ({ focused }) => (
-        <Text
-          variant="caption"
-          color={focused ? 'accent' : 'neutral'}
-          maxFontSizeMultiplier={MAX_TAB_FONT_SCALE}
-        >
-          {name}
-        </Text>
+        <View>
+          <Text
+            variant="caption"
+            color={focused ? 'accent' : 'neutral'}
+            maxFontSizeMultiplier={MAX_TAB_FONT_SCALE}
+          >
+            {name}
+          </Text>
+          {hasBadge && <TabBadge label={badgeLabel} />}
+        </View>
       ),
     };
   }
@@ -103,7 +107,7 @@ function TabBadge({ label }: { label: string }) {
 }
 
 const styles = StyleSheet.create({
-  badgeArea: { position: 'absolute', top: -6, left: 14, width: 56, alignItems: 'flex-start' },
+  badgeArea: { position: 'absolute', top: -31, left: '56%', width: 56, alignItems: 'flex-start' },
   badge: {
     minWidth: 20,
     paddingHorizontal: 4,

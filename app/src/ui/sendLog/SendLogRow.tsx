@@ -11,6 +11,7 @@ import { IconTile, type IconGlyph } from '../components/Icon';
 import { ListRow } from '../components/ListRow';
 import { Text } from '../components/Text';
 import { formatClockTime } from '../format/dates';
+import { joinDetails } from '../format/numbers';
 import { useLocale } from '../state/uiPorts';
 import type { Tone } from '../theme/tokens';
 import { formatEntryMeasurements, formatEntryTitle } from './describeSendLog';
@@ -33,14 +34,12 @@ export function SendLogRow({ entry }: { entry: SendLogEntry }) {
     <View accessible>
       <ListRow
         title={formatEntryTitle(entry, locale)}
-        subtitle={isSuccess ? measurements : entry.message}
+        subtitle={
+          isSuccess ? joinDetails([entry.message.replace(/\.$/, ''), measurements]) : entry.message
+        }
         subtitleTone={isSuccess ? 'neutral' : tone}
         leading={<IconTile glyph={isUnanswered ? WifiOff : glyph} tone={tone} />}
-        trailing={
-          <Text variant="detail" color="neutral" isTabular>
-            {formatClockTime(entry.startedAtMs, locale)}
-          </Text>
-        }
+        titleDetail={formatClockTime(entry.startedAtMs, locale)}
       >
         {!isSuccess && (
           <Text variant="detail" color="neutral">

@@ -1,23 +1,41 @@
 import Clock from 'lucide-react-native/icons/clock';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Hand from 'lucide-react-native/icons/hand';
+import Inbox from 'lucide-react-native/icons/inbox';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Pause from 'lucide-react-native/icons/pause';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
+import Server from 'lucide-react-native/icons/server';
 import Share from 'lucide-react-native/icons/share';
 
 import { MAX_SEND_LOG_ENTRY_COUNT } from '../../domain/sendLog';
 import type { ServiceContext } from '../../services/context';
-import { getNextAttempt } from '../../services/sendSchedule';
+import { getNextAttempt, type NextAttempt } from '../../services/sendSchedule';
 import { listSendLogEntries } from '../../storage/sendLogRepository';
 import { Button } from '../components/Button';
+import { RowGroup } from '../components/Card';
 import { DayListScreen } from '../components/DayListScreen';
 import { EmptyState } from '../components/EmptyState';
-import { ErrorState } from '../components/ErrorState';
-import { Notice } from '../components/Notice';
-import { Screen } from '../components/Screen';
+import { IconTile, type IconGlyph } from '../components/Icon';
+import { ListRow } from '../components/ListRow';
+import { QueryFallbackScreen } from '../components/QueryFallbackScreen';
 import { useNowMs } from '../state/appState';
 import { useLocale, useUiPorts } from '../state/uiPorts';
 import { useAction } from '../state/useAction';
 import { useLiveQuery } from '../state/useLiveQuery';
+import type { Tone } from '../theme/tokens';
 import { buildSendLogText, describeNextAttempt } from './describeSendLog';
 import { SendLogRow } from './SendLogRow';
+
+const NEXT_ATTEMPT_APPEARANCES: Record<NextAttempt['kind'], { glyph: IconGlyph; tone: Tone }> = {
+  scheduled: { glyph: Clock, tone: 'position' },
+  nothing_pending: { glyph: Inbox, tone: 'neutral' },
+  manual: { glyph: Hand, tone: 'neutral' },
+  paused: { glyph: Pause, tone: 'neutral' },
+  offline: { glyph: CloudOff, tone: 'warning' },
+  no_server: { glyph: Server, tone: 'warning' },
+  token_refused: { glyph: KeyRound, tone: 'danger' },
+};
 
 async function loadSendLog(context: ServiceContext) {
   return {
@@ -32,18 +50,15 @@ export function SendLogScreen() {
   const tickMs = useNowMs();
   const { shareText } = useUiPorts();
   const { runAction } = useAction();
-  const { data, isError, reload } = useLiveQuery(['sendLog'], loadSendLog);
+  const query = useLiveQuery(['sendLog'], loadSendLog);
 
-  if (data === undefined || isError) {
-    return (
-      <Screen>
-        {isError && <ErrorState title="Could not load the send log" onRetry={reload} />}
-      </Screen>
-    );
+  if (query.data === undefined || query.isError) {
+    return <QueryFallbackScreen errorTitle="Could not load the send log" query={query} />;
   }
-  const { entries, nextAttempt } = data;
+  const { entries, nextAttempt, loadedAtMs } = query.data;
   // An attempt that is due carries the time of the load, which can be after the last clock tick.
-  const nowMs = Math.max(tickMs, data.loadedAtMs);
+  const nowMs = Math.max(tickMs, loadedAtMs);
+  const { title, message } = describeNextAttempt(nextAttempt, nowMs, locale);
 
   function shareLog(): void {
     runAction('Could not share the log', () =>
@@ -58,11 +73,13 @@ export function SendLogScreen() {
       getTimeMs={(entry) => entry.startedAtMs}
       renderRow={(entry) => <SendLogRow entry={entry} />}
       header={
-        <Notice
-          icon={Clock}
-          tone={nextAttempt.kind === 'token_refused' ? 'danger' : 'neutral'}
-          {...describeNextAttempt(nextAttempt, nowMs, locale)}
-        />
+        <RowGroup>
+          <ListRow
+            title={title}
+            subtitle={message}
+            leading={<IconTile {...NEXT_ATTEMPT_APPEARANCES[nextAttempt.kind]} />}
+          />
+        </RowGroup>
       }
       ListEmptyComponent={
         <EmptyState

@@ -22,7 +22,7 @@ const UNSCHEDULED_ATTEMPTS: Record<
     message: 'The server refused the token. Check it in Setup.',
   },
   offline: { title: 'Waiting for a network', message: 'Sending resumes when you are online.' },
-  nothing_pending: { title: 'No attempt due', message: 'New items are sent automatically.' },
+  nothing_pending: { title: 'Nothing to send', message: 'New items go automatically.' },
 };
 
 export function describeNextAttempt(
@@ -39,7 +39,7 @@ export function describeNextAttempt(
   }
   return {
     title: `Next attempt ${formatRelativeTime(dueAtMs, nowMs, locale)}`,
-    message: `Due at ${formatClockTime(dueAtMs, locale)}. It can be later while the app is closed.`,
+    message: `At ${formatClockTime(dueAtMs, locale)}, or later if the app is closed.`,
   };
 }
 

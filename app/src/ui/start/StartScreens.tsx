@@ -1,16 +1,13 @@
 import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
-import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactNode } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Image, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { NewerDatabaseError } from '../../storage/migrateDatabase';
 import { EmptyState } from '../components/EmptyState';
 import { ErrorState } from '../components/ErrorState';
-import { Icon } from '../components/Icon';
-import { Text } from '../components/Text';
-import { radius, spacing } from '../theme/tokens';
+import { spacing } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 
 function StartFrame({ children }: { children: ReactNode }) {
@@ -21,15 +18,20 @@ function StartFrame({ children }: { children: ReactNode }) {
   );
 }
 
-/** Lies under the system's splash screen, and shows while a retry opens the database. */
+/** Repeats the system's splash screen, which is gone by the time a retry opens the database. */
 export function SplashScreen() {
-  const { colors } = useTheme();
+  const { isDark } = useTheme();
   return (
     <View accessible role="progressbar" aria-label="Opening Trip Recorder" style={styles.splash}>
-      <View style={[styles.mark, { backgroundColor: colors.accent }]}>
-        <Icon glyph={Navigation} color="onTone" size={44} />
-      </View>
-      <Text variant="heading">Trip Recorder</Text>
+      <Image
+        source={
+          isDark
+            ? require('../../../assets/splash-dark.png')
+            : require('../../../assets/splash-light.png')
+        }
+        alt=""
+        style={styles.splashImage}
+      />
     </View>
   );
 }
@@ -70,6 +72,6 @@ export function RenderErrorScreen({ resetErrorBoundary }: FallbackProps) {
 const styles = StyleSheet.create({
   frame: { flex: 1 },
   content: { flexGrow: 1, padding: spacing.large },
-  splash: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.large },
-  mark: { padding: spacing.xLarge, borderRadius: radius.sheet },
+  splash: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  splashImage: { width: 176, height: 176 },
 });

@@ -4,7 +4,7 @@ import type { ServiceContext } from '../../services/context';
 import { loadStatus, type Status } from '../../services/loadStatus';
 
 /** The pause after a load. All changes during a load and its pause cause one further load. */
-const RELOAD_PAUSE_MS = 200;
+export const RELOAD_PAUSE_MS = 200;
 /** Keeps relative times, such as "2 minutes ago", current. */
 const CLOCK_TICK_MS = 15_000;
 

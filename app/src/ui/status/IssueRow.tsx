@@ -13,11 +13,13 @@ import ServerCrash from 'lucide-react-native/icons/server-crash';
 
 import type { FixAction, Issue, IssueCode } from '../../domain/issues';
 import type { ServiceContext } from '../../services/context';
+import { loadStatus } from '../../services/loadStatus';
 import { retryIssue } from '../../services/retryIssue';
 import { Button } from '../components/Button';
 import { IconTile, type IconGlyph } from '../components/Icon';
 import { ListRow } from '../components/ListRow';
 import { ActionRow } from '../components/Notice';
+import { showToast } from '../components/Toast';
 import { useAppNavigation } from '../navigation/routes';
 import { useUiPorts } from '../state/uiPorts';
 import { useAction } from '../state/useAction';
@@ -71,15 +73,21 @@ export function IssueRow({ issue, onRequestLocation }: IssueRowProps) {
     return issue.code === 'location_services_off' ? openLocationSettings() : openAppSettings();
   }
 
+  async function runRetry(context: ServiceContext): Promise<void> {
+    const result = await retryIssue(context, issue.code);
+    if (result.kind !== 'rechecked') {
+      showSendResult(result);
+    } else if ((await loadStatus(context)).issues.some(({ code }) => code === issue.code)) {
+      showToast({ kind: 'warning', title: 'Not fixed yet', message: issue.message });
+    }
+  }
+
   const handlers: Record<IssueAction, () => void> = {
     open_settings: () => runAction('Could not open Settings', openSettings),
     open_setup: () => navigation.navigate('Tabs', { screen: 'Setup' }),
     open_queue: () => navigation.navigate('Tabs', { screen: 'Queue' }),
     request_location: onRequestLocation,
-    retry: () =>
-      runAction('Could not try again', async (context) =>
-        showSendResult(await retryIssue(context, issue.code)),
-      ),
+    retry: () => runAction('Could not try again', runRetry),
   };
 
   function renderAction(action: IssueAction, variant: 'tinted' | 'plain') {

@@ -14,7 +14,7 @@ import { TrackFigures } from '../map/TrackFigures';
 import { useAppNavigation } from '../navigation/routes';
 import { FLOATING_SHADOW, radius, spacing } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
-import { useTodayMap } from './useTodayMap';
+import { EMPTY_TODAY_TEXT, useTodayMap } from './useTodayMap';
 
 const MAP_HEIGHT = 268;
 
@@ -53,7 +53,7 @@ export function TodayCard() {
           />
           <View style={[styles.chip, { backgroundColor: colors.raised }]}>
             <Text role="heading" variant="detailStrong">
-              {track.pointCount === 0 ? 'No positions today' : 'Today'}
+              {track.pointCount === 0 ? EMPTY_TODAY_TEXT.title : 'Today'}
             </Text>
           </View>
           <View style={styles.expandButton}>
@@ -83,10 +83,10 @@ function EmptyMapMessage() {
     <>
       <IconTile glyph={MapIcon} tone="position" isLarge />
       <Text role="heading" variant="section" isCentered style={styles.emptyTitle}>
-        No positions today
+        {EMPTY_TODAY_TEXT.title}
       </Text>
       <Text variant="detail" color="neutral" isCentered>
-        Your track appears here when you move while recording.
+        {EMPTY_TODAY_TEXT.message}
       </Text>
     </>
   );

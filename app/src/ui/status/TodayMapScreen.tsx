@@ -3,36 +3,25 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState } from '../components/EmptyState';
-import { ErrorState } from '../components/ErrorState';
+import { QueryFallbackScreen } from '../components/QueryFallbackScreen';
 import { Screen } from '../components/Screen';
 import { ThemedMap } from '../map/ThemedMap';
 import { TrackFigures } from '../map/TrackFigures';
 import { useTheme } from '../theme/useTheme';
-import { useTodayMap } from './useTodayMap';
+import { EMPTY_TODAY_TEXT, useTodayMap } from './useTodayMap';
 
 export function TodayMapScreen() {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const { track, mapProps, isLoading, isError, reload } = useTodayMap();
+  const { track, mapProps, isLoading, ...query } = useTodayMap();
 
-  if (isError) {
-    return (
-      <Screen>
-        <ErrorState title="Could not load today’s track" onRetry={reload} />
-      </Screen>
-    );
+  if (isLoading || query.isError) {
+    return <QueryFallbackScreen errorTitle="Could not load today’s track" query={query} />;
   }
   if (mapProps === null) {
     return (
       <Screen>
-        {!isLoading && (
-          <EmptyState
-            icon={MapIcon}
-            tone="position"
-            title="No positions today"
-            message="Your track appears here when you move while recording."
-          />
-        )}
+        <EmptyState icon={MapIcon} tone="position" {...EMPTY_TODAY_TEXT} />
       </Screen>
     );
   }

@@ -7,6 +7,8 @@ import type { RouteTest } from '../../services/testConnection';
 import type { ToastContent } from '../components/Toast';
 import { formatCount, formatNumber } from '../format/numbers';
 
+export type ReportedResult = Exclude<RetryResult, { kind: 'rechecked' }>;
+
 const NOT_SENT_TITLES = {
   offline: 'You are offline',
   no_server: 'No server connected',
@@ -41,7 +43,7 @@ function describeConnectionTest(routeTests: RouteTest[]): ToastContent {
 }
 
 export function describeSendResult(
-  result: Exclude<RetryResult, { kind: 'rechecked' }>,
+  result: ReportedResult,
   locale: LocalePreferences,
 ): ToastContent {
   switch (result.kind) {

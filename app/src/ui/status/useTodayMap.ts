@@ -9,6 +9,11 @@ import { useStatus } from '../state/appState';
 import { useLocale } from '../state/uiPorts';
 import { useLiveQuery } from '../state/useLiveQuery';
 
+export const EMPTY_TODAY_TEXT = {
+  title: 'No positions today',
+  message: 'Your track appears here when you move while recording.',
+};
+
 /** Today's track, and the props of a map that shows it. `mapProps` is null with nothing to draw. */
 export function useTodayMap() {
   const status = useStatus();
