@@ -21,7 +21,9 @@ const ACTIVITIES = [
   { activityType: 'walking', durationMinutes: 26, speedMps: SPEEDS_MPS.walking },
 ];
 
-const SWIPE_AND_DELETE_STEPS = [swipeLeft(/^Today 09:40/), press('Delete')];
+// A row needs its first layout pass before it can be swiped.
+const SWIPE_STEPS = [waitForText('Show all 42'), swipeLeft(/^Today 09:40/)];
+const SWIPE_AND_DELETE_STEPS = [...SWIPE_STEPS, press('Delete')];
 
 async function seedMixedQueue(app: ScenarioApp): Promise<void> {
   await recordTrack(app, 42);
@@ -70,7 +72,7 @@ export const QUEUE_SCENARIOS: Scenario[] = [
     await addWorkout(app);
     await sendWithReply(app, 404);
   }),
-  buildQueueScenario('row-swiped', seedMixedQueue, [swipeLeft(/^Today 09:40/)]),
+  buildQueueScenario('row-swiped', seedMixedQueue, SWIPE_STEPS),
   buildQueueScenario('delete-confirmation', seedMixedQueue, SWIPE_AND_DELETE_STEPS),
   buildQueueScenario('delete-refused', seedMixedQueue, [
     ...SWIPE_AND_DELETE_STEPS,

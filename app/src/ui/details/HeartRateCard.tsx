@@ -3,9 +3,8 @@ import HeartOff from 'lucide-react-native/icons/heart-off';
 import type { HeartRateSample, Workout } from '../../domain/workout';
 import { Card } from '../components/Card';
 import { FigureRow } from '../components/FigureRow';
-import { IconTile } from '../components/Icon';
-import { ListRow } from '../components/ListRow';
 import { HeartRateChart } from './HeartRateChart';
+import { MissingDataCard } from './MissingDataCard';
 
 type HeartRateCardProps = { workout: Workout; samples: HeartRateSample[] };
 
@@ -13,13 +12,11 @@ export function HeartRateCard({ workout, samples }: HeartRateCardProps) {
   const { averageBpm, maxBpm } = workout;
   if (averageBpm === null || maxBpm === null) {
     return (
-      <Card isFlush>
-        <ListRow
-          title="No heart rate"
-          subtitle="None was recorded, or this app has no permission to read it."
-          leading={<IconTile glyph={HeartOff} tone="neutral" />}
-        />
-      </Card>
+      <MissingDataCard
+        icon={HeartOff}
+        title="No heart rate"
+        reason="None was recorded, or this app has no permission to read it."
+      />
     );
   }
   return (

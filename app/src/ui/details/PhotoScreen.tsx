@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import type { Photo } from '../../domain/queue';
 import { findPhoto } from '../../storage/photoRepository';
 import { Card } from '../components/Card';
-import { IconTile } from '../components/Icon';
 import { ListRow } from '../components/ListRow';
 import { QueryFallbackScreen } from '../components/QueryFallbackScreen';
 import { formatCoordinates } from '../format/distances';
@@ -18,6 +17,7 @@ import { useLocale } from '../state/uiPorts';
 import { useLiveQuery } from '../state/useLiveQuery';
 import { radius } from '../theme/tokens';
 import { ItemDetailScreen } from './ItemDetailScreen';
+import { MissingDataCard } from './MissingDataCard';
 import { MissingItemScreen } from './MissingItemScreen';
 
 /** A taller picture is cropped, so that the rest of the screen stays discoverable. */
@@ -28,13 +28,11 @@ function PlaceCard({ photo }: { photo: Photo }) {
   const coordinates = getPhotoCoordinates(photo);
   if (coordinates === null) {
     return (
-      <Card isFlush>
-        <ListRow
-          title="No place"
-          subtitle="The photo has no location, or was taken in one of your private zones."
-          leading={<IconTile glyph={MapPinOff} tone="neutral" />}
-        />
-      </Card>
+      <MissingDataCard
+        icon={MapPinOff}
+        title="No place"
+        reason="The photo has no location, or was taken in one of your private zones."
+      />
     );
   }
   return (

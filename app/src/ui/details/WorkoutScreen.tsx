@@ -5,8 +5,6 @@ import type { LocalePreferences } from '../../ports/uiPorts';
 import { loadWorkoutDetail } from '../../services/loadWorkoutDetail';
 import { Card } from '../components/Card';
 import { FigureRow, type Figure } from '../components/FigureRow';
-import { IconTile } from '../components/Icon';
-import { ListRow } from '../components/ListRow';
 import { QueryFallbackScreen } from '../components/QueryFallbackScreen';
 import { formatActivityType } from '../format/items';
 import { formatDay, formatTimeRange } from '../format/dates';
@@ -20,6 +18,7 @@ import { useLocale } from '../state/uiPorts';
 import { useLiveQuery } from '../state/useLiveQuery';
 import { HeartRateCard } from './HeartRateCard';
 import { ItemDetailScreen } from './ItemDetailScreen';
+import { MissingDataCard } from './MissingDataCard';
 import { MissingItemScreen } from './MissingItemScreen';
 
 const EMPTY_ROUTE_REASONS: Record<RouteAvailability, string> = {
@@ -77,13 +76,11 @@ export function WorkoutScreen({ route: { params } }: StackScreenProps<'Workout'>
         <FigureRow figures={buildFigures(workout, locale)} />
       </Card>
       {!hasRoute && (
-        <Card isFlush>
-          <ListRow
-            title="No route"
-            subtitle={EMPTY_ROUTE_REASONS[workout.routeAvailability]}
-            leading={<IconTile glyph={RouteOff} tone="neutral" />}
-          />
-        </Card>
+        <MissingDataCard
+          icon={RouteOff}
+          title="No route"
+          reason={EMPTY_ROUTE_REASONS[workout.routeAvailability]}
+        />
       )}
       <HeartRateCard workout={workout} samples={heartRate} />
     </ItemDetailScreen>

@@ -58,7 +58,7 @@ export function QueueGroup({ kind, counts, rows, action }: QueueGroupProps) {
         )}
         {counts.failed > 0 && (
           <View style={styles.failureRow}>
-            <Text variant="control" color="danger">
+            <Text variant="control" color="danger" style={styles.failureText}>
               {formatItemCount(kind, counts.failed, locale)} failed
             </Text>
             <Button
@@ -82,9 +82,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     columnGap: spacing.medium,
     paddingHorizontal: spacing.large,
     paddingVertical: spacing.tiny,
   },
+  failureText: { flexGrow: 1, flexBasis: 96, paddingVertical: spacing.tiny },
 });
