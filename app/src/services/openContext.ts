@@ -60,6 +60,7 @@ export function createContextLoader(ports: ServicePorts): () => Promise<ServiceC
   return () => {
     contextPromise ??= openContext(ports).catch((error: unknown) => {
       contextPromise = null;
+      ports.logError('openContext failed', error);
       throw error;
     });
     return contextPromise;
