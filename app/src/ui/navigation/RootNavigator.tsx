@@ -64,6 +64,8 @@ export function RootNavigator() {
           component={TabNavigator}
           options={({ route }) => ({
             headerShown: false,
+            // Android mounts a centred title even in a hidden header, as a second heading.
+            headerTitleAlign: 'left',
             // The back button of a pushed screen shows this title.
             title: getFocusedRouteNameFromRoute(route) ?? 'Status',
           })}
