@@ -45,7 +45,7 @@ function createPermissionScenario(
   health: ScenarioApp['device']['health']['access'],
   photos: ScenarioApp['device']['photoSource']['access'],
 ): Scenario {
-  return createSetupScenario(name, [scrollTo('Recording')], ({ device }) => {
+  return createSetupScenario(name, [scrollTo('Permissions')], ({ device }) => {
     Object.assign(device.location.access, location);
     device.health.access = health;
     device.photoSource.access = photos;
@@ -184,7 +184,7 @@ const PERMISSION_SCENARIOS: Scenario[] = [
 const HEADER_SCENARIOS: Scenario[] = [
   createSetupScenario('setup-headers-empty', [scrollTo('Advanced')]),
   {
-    ...createSetupScenario('setup-headers-filled', [scrollTo('Add private zone')], saveHeaders),
+    ...createSetupScenario('setup-headers-filled', [scrollTo('Advanced')], saveHeaders),
     hasNarrowScreenshot: true,
   },
   createSetupScenario('setup-headers-error', [

@@ -157,6 +157,7 @@ describe('a pairing link', () => {
 
     expect(await screen.findByDisplayValue('paired-token')).toBeOnTheScreen();
     expect(screen.getByLabelText('Server URL')).toHaveDisplayValue(app.server.url);
+    expect(await screen.findByText('Forget server')).toBeOnTheScreen();
   });
 
   test('does not claim a connection when the test fails', async () => {

@@ -20,7 +20,7 @@ export const BASIC_STATES: Record<PhotoAccess, PermissionState> = {
 export const HEALTH_STATES: Record<HealthAccess, PermissionState> = {
   ...BASIC_STATES,
   requested: {
-    text: 'Asked. Only Health shows what you allowed.',
+    text: 'Your choice shows only in Health',
     button: { label: 'Review', action: 'open_settings' },
   },
   unavailable: { text: 'Not available on this phone' },

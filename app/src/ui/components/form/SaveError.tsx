@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { FieldMessage } from './FieldMessage';
 
-const DEFAULT_MESSAGE = 'Could not save. Your changes are still here, so try again.';
+const DEFAULT_MESSAGE = 'Could not save. Nothing is lost, so try again.';
 
 /** Stands beside the save button, which a toast would cover. */
 export function SaveError({ message = DEFAULT_MESSAGE }: { message?: string }) {
