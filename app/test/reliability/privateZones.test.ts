@@ -22,10 +22,21 @@ import {
   SEQUENCES_TIMEOUT_MS,
 } from './simulation/checkSequences';
 import { checkZones } from './simulation/checkZones';
+import type { Interruption } from './simulation/phone';
 import { CONFIRMATIONS, TEMPORARY_FAILURES } from './simulation/replies';
 
 const ANTIMERIDIAN = { lat: -16.8, lon: 180 };
 const HIGH_ARCTIC = { lat: 82.5, lon: -62.3 };
+
+/** Holds a request whose coordinates are already read, while the database is free for a zone. */
+const SUSPEND_BEFORE_PHOTO_REQUEST: Interruption = {
+  effect: 'suspend',
+  portName: 'photoFiles',
+  methodName: 'readFile',
+  callIndex: 0,
+  isOnlyWhileSending: true,
+  stepCount: 4,
+};
 
 function buildSequenceArbitrary(centre: Coordinates) {
   const circle = fc
@@ -44,7 +55,10 @@ function buildSequenceArbitrary(centre: Coordinates) {
   const effect = fc.constantFrom('suspend', 'suspend', 'suspend', 'kill_after', 'fail_sql');
   return fc.record({
     mode: fc.constantFrom('auto', 'manual'),
-    steps: buildStepsArbitrary(actions, buildInterruptionArbitrary(effect)),
+    steps: buildStepsArbitrary(
+      actions,
+      fc.oneof(buildInterruptionArbitrary(effect), fc.constant(SUSPEND_BEFORE_PHOTO_REQUEST)),
+    ),
     serverPlan: buildServerPlanArbitrary(
       chooseWeighted(
         [1, buildSingleReplyArbitrary(CONFIRMATIONS)],
@@ -63,7 +77,7 @@ const EXPECTED_SITUATIONS = [
     `${kind} coordinate withheld`,
   ]),
   ...['zone added', 'zone edited', 'zone removed', 'route consent', 'workouts queued again'],
-  ...['saveZone during a request', 'saveZone while items are claimed'],
+  ...['saveZone during a request', 'saveZone while items are claimed', 'suspend at photoFiles'],
 ];
 
 test(

@@ -46,6 +46,10 @@ export function buildInterruptionArbitrary(
     fc.nat(8).map((callIndex) => ({ ...anyCall, callIndex })),
     fc.nat(60).map((callIndex) => ({ ...anyCall, callIndex })),
     fc.nat(8).map((callIndex) => ({ ...anyCall, callIndex, isOnlyWhileSending: true })),
+    // The moment between two writes is where a missing transaction loses data.
+    fc
+      .nat(3)
+      .map((callIndex) => ({ ...anyCall, callIndex, portName: 'sql', methodName: 'execute' })),
     // Most calls are SQL statements, so the other ports need to be targeted.
     fc
       .record({ portName: fc.constantFrom(...DEVICE_PORT_NAMES, 'http'), callIndex: fc.nat(2) })

@@ -15,7 +15,7 @@ function readIntegerVariable(name: string, defaultValue: number): number {
 const SEQUENCE_COUNT = readIntegerVariable('SEQUENCE_COUNT', 300);
 const SEQUENCE_SEED = readIntegerVariable('SEQUENCE_SEED', 1);
 
-export const SEQUENCES_TIMEOUT_MS = 120_000 + SEQUENCE_COUNT * 1000;
+export const SEQUENCES_TIMEOUT_MS = 120_000 + SEQUENCE_COUNT * 2000;
 
 /** Rejects with the shrunk counterexample, or resolves to the situations that occurred. */
 export async function checkSequences(

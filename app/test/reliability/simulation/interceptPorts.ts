@@ -3,7 +3,11 @@ import type { HttpClient } from '../../../src/ports/httpClient';
 import type { ServicePorts } from '../../../src/ports/servicePorts';
 
 /** Runs instead of each asynchronous port call. */
-export type Interceptor = (portName: string, call: () => Promise<unknown>) => Promise<unknown>;
+export type Interceptor = (
+  portName: string,
+  methodName: string,
+  call: () => Promise<unknown>,
+) => Promise<unknown>;
 
 export const DEVICE_PORT_NAMES = [
   'credentialStore',
@@ -24,7 +28,7 @@ function interceptPort<Port extends object>(name: string, port: Port, intercept:
     )
     .map(([key, method]) => [
       key,
-      (...parameters: unknown[]) => intercept(name, () => method(...parameters)),
+      (...parameters: unknown[]) => intercept(name, key, () => method(...parameters)),
     ]);
   return { ...port, ...Object.fromEntries(methods) } as Port;
 }

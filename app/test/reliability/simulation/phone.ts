@@ -21,6 +21,8 @@ export type Interruption = {
   callIndex: number;
   /** Counts only the calls of this port, or those of every port when null. */
   portName: string | null;
+  /** Counts only the calls of this method. */
+  methodName?: string;
   /** Counts only the calls that are made while an item is in `sending`. */
   isOnlyWhileSending: boolean;
   /** The duration of `suspend`. */
@@ -45,12 +47,13 @@ export function createPhone(serverPlan: ServerPlan, coverage: Coverage) {
     return listItems(history.snapshot, (item) => item.state === 'sending').length > 0;
   }
 
-  function takeDueInterruption(portName: string): Interruption | null {
+  function takeDueInterruption(portName: string, methodName: string): Interruption | null {
     const armed = interruption;
     if (
       armed === null ||
       (armed.isOnlyWhileSending && !hasSendingItem()) ||
-      (armed.portName !== null && armed.portName !== portName)
+      (armed.portName ?? portName) !== portName ||
+      (armed.methodName ?? methodName) !== methodName
     ) {
       return null;
     }
@@ -87,11 +90,11 @@ export function createPhone(serverPlan: ServerPlan, coverage: Coverage) {
 
   function startProcess() {
     const state = { isAlive: true, stopForegroundWork: null as (() => void) | null };
-    const intercept: Interceptor = (portName, call) => {
+    const intercept: Interceptor = (portName, methodName, call) => {
       if (!state.isAlive) {
         return waitForever();
       }
-      const due = takeDueInterruption(portName);
+      const due = takeDueInterruption(portName, methodName);
       if (due === null) {
         return call();
       }
