@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
 import { countWaiting, type Photo } from '../../domain/queue';
+import { readQueueCounts } from '../../storage/queueRepository';
 import { SectionHeader } from '../components/Section';
 import { Text } from '../components/Text';
-import { useMirror } from '../state/appState';
+import { useLiveQuery } from '../state/useLiveQuery';
 import { spacing } from '../theme/tokens';
 import { PhotoTile } from './PhotoTile';
 
@@ -27,7 +28,9 @@ export function buildGridRows(photos: Photo[]): GridRow[] {
 }
 
 function GroupHeader({ group }: Pick<GridRow, 'group'>) {
-  const counts = useMirror(({ status }) => status.counts.photos);
+  // Read together with the photos, because the status can be one load behind them.
+  const counts = useLiveQuery(['queueCounts', group], ({ database }) => readQueueCounts(database))
+    .data?.photos;
   const retentionNote = (
     <Text variant="detail" color="neutral">
       Kept here for 24 hours
@@ -36,9 +39,9 @@ function GroupHeader({ group }: Pick<GridRow, 'group'>) {
   return (
     <View style={styles.header}>
       {group === 'waiting' ? (
-        <SectionHeader title="Waiting" count={countWaiting(counts)} />
+        <SectionHeader title="Waiting" count={counts && countWaiting(counts)} />
       ) : (
-        <SectionHeader title="Sent" count={counts.sent} action={retentionNote} />
+        <SectionHeader title="Sent" count={counts?.sent} action={retentionNote} />
       )}
     </View>
   );

@@ -72,7 +72,7 @@ export function TripsScreen() {
           icon={Route}
           tone="position"
           title="No trips waiting"
-          message="Positions appear here as trips until they are sent."
+          message="The positions you record appear here as trips until they are sent."
         />
       }
     />
