@@ -138,7 +138,7 @@ const OVERVIEW_SCENARIOS: Scenario[] = [
     },
     steps: [waitForText(/^Last sent/)],
   },
-  { name: 'status-several-trips', seed: seedSeveralTrips },
+  { name: 'status-several-trips', seed: seedSeveralTrips, steps: [waitForText(/^Last sent/)] },
   {
     name: 'status-full-map',
     hasNarrowScreenshot: true,
