@@ -1,5 +1,3 @@
-export type Gate = ReturnType<typeof createGate>;
-
 /** Suspends the asynchronous calls of a fake, so that an in-progress state can be observed. */
 export function createGate() {
   let remainingPassCount = Infinity;

@@ -6,8 +6,6 @@ const SQLITE_MAX_PAGE_COUNT = 4294967294;
 
 let sqlJsPromise: Promise<SqlJsStatic> | undefined;
 
-export type SqlJsStorage = ReturnType<typeof createSqlJsStorage>;
-
 function readRows<Row>(database: Database, sql: string, parameters: SqlValue[]): Row[] {
   const statement = database.prepare(sql, parameters);
   try {

@@ -51,6 +51,16 @@ export function buildPhotoMeta({ id, takenAtMs, lat, lon }: Photo): PhotoMeta {
   return { id, takenAt: takenAtMs === null ? null : formatWireTime(takenAtMs), lat, lon };
 }
 
+export function concatenateBytes(parts: Uint8Array[]): Uint8Array<ArrayBuffer> {
+  const bytes = new Uint8Array(parts.reduce((total, part) => total + part.length, 0));
+  let offset = 0;
+  for (const part of parts) {
+    bytes.set(part, offset);
+    offset += part.length;
+  }
+  return bytes;
+}
+
 export function encodeJsonBody(json: string): RequestBody {
   return { contentType: JSON_CONTENT_TYPE, bytes: new TextEncoder().encode(json) };
 }
@@ -74,9 +84,6 @@ export function encodePhotoBody(meta: PhotoMeta, jpegBytes: Uint8Array): Request
     ].join('\r\n'),
   );
   const suffix = encoder.encode(`\r\n--${boundary}--\r\n`);
-  const bytes = new Uint8Array(prefix.length + jpegBytes.length + suffix.length);
-  bytes.set(prefix);
-  bytes.set(jpegBytes, prefix.length);
-  bytes.set(suffix, prefix.length + jpegBytes.length);
+  const bytes = concatenateBytes([prefix, jpegBytes, suffix]);
   return { contentType: `multipart/form-data; boundary=${boundary}`, bytes };
 }

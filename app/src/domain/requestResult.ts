@@ -102,9 +102,10 @@ export function isGzipAdvertised(result: RequestResult): boolean {
     .some((coding) => /^\s*gzip\s*(;\s*q=(?!0(\.0*)?\s*$).*)?$/i.test(coding));
 }
 
-/** Other software may now serve the origin, and not every server refuses gzip with a 415. */
+/** Other software may now serve the origin, and fail to parse gzip instead of answering 415. */
 export function isGzipInDoubt(result: RequestResult): boolean {
-  return result.kind === 'response' && result.status >= 400 && !isGzipAdvertised(result);
+  const isParseFailure = result.kind === 'response' && [400, 422, 500].includes(result.status);
+  return isParseFailure && !isGzipAdvertised(result);
 }
 
 /** Returns the delay that `Retry-After` asks for, in seconds or as a date, or 0 without one. */

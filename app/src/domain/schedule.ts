@@ -29,7 +29,7 @@ export const CLEAR_ROUTE_STATE: RouteState = {
 };
 
 /** `failureCount` has no upper limit because queued items must outlast any server outage. */
-export function getRetryDelayMs(failureCount: number): number {
+function getRetryDelayMs(failureCount: number): number {
   const delayMinutes = INITIAL_RETRY_DELAYS_MINUTES[failureCount - 1];
   return delayMinutes === undefined ? MAX_RETRY_DELAY_MS : delayMinutes * MINUTE_MS;
 }

@@ -1,5 +1,3 @@
-import { gzipSync } from 'fflate';
-
 import type { ItemKind } from '../domain/queue';
 import {
   buildPhotoMeta,
@@ -15,6 +13,7 @@ import {
 import { findPhoto } from '../storage/photoRepository';
 import { listPositionsById } from '../storage/positionRepository';
 import { findWorkout, readSamples } from '../storage/workoutRepository';
+import { compressBytes } from './compressBytes';
 import type { ServiceContext } from './context';
 import type { EncodedBody } from './postToRoute';
 import { convertInSlices } from './slices';
@@ -68,8 +67,7 @@ export async function buildRequestBody(
     return null;
   }
   if (isGzipAccepted && body.contentType === JSON_CONTENT_TYPE) {
-    // An mtime of 0 keeps the phone's clock out of the gzip header.
-    return { ...body, bytes: gzipSync(body.bytes, { mtime: 0 }), isCompressed: true };
+    return { ...body, bytes: await compressBytes(context.clock, body.bytes), isCompressed: true };
   }
   return { ...body, isCompressed: false };
 }

@@ -30,8 +30,6 @@ export type StubReply =
 /** A function can return a promise, which holds the request in flight until the test resolves it. */
 export type StubResponder = StubReply | ((request: StubRequest) => StubReply | Promise<StubReply>);
 
-export type StubServer = Awaited<ReturnType<typeof startStubServer>>;
-
 function writeReply(response: ServerResponse, reply: StubReply): void {
   if (reply === 'drop') {
     response.destroy();

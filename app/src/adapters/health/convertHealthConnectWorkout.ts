@@ -1,8 +1,9 @@
 import { ExerciseType, type AggregateResult, type RecordResult } from 'react-native-health-connect';
 
 import type { TrackPoint } from '../../domain/geo';
+import type { TimeRange } from '../../domain/time';
 import type { HeartRateSample, SourceWorkout } from '../../domain/workout';
-import { normalizeHeartRate, normalizeRoute, type TimeRange } from './workoutSamples';
+import { clipHeartRate, sortByTime } from './workoutSamples';
 
 export type ExerciseSession = RecordResult<'ExerciseSession'>;
 
@@ -52,7 +53,7 @@ export function getSessionId(session: ExerciseSession): string {
 }
 
 export function convertRouteLocations(locations: RouteLocations): TrackPoint[] {
-  return normalizeRoute(
+  return sortByTime(
     locations.map(({ time, latitude, longitude }) => ({
       timeMs: Date.parse(time),
       lat: latitude,
@@ -68,7 +69,7 @@ function flattenHeartRateRecords(
   const samples = records
     .flatMap((record) => record.samples)
     .map(({ time, beatsPerMinute }) => ({ timeMs: Date.parse(time), bpm: beatsPerMinute }));
-  return normalizeHeartRate(samples, timeRange);
+  return clipHeartRate(samples, timeRange);
 }
 
 /** Prefers the app that saved the session, because apps often copy each other's samples. */

@@ -6,7 +6,7 @@ import {
 } from '@kingstinct/react-native-healthkit/types';
 
 import type { SourceWorkout } from '../../domain/workout';
-import { normalizeHeartRate, normalizeRoute } from './workoutSamples';
+import { clipHeartRate, sortByTime } from './workoutSamples';
 
 type HealthKitWorkout = Pick<
   WorkoutSample,
@@ -63,8 +63,8 @@ export function convertHealthKitWorkout(
     ...timeRange,
     distanceM: workout.totalDistance?.quantity ?? null,
     energyKcal: workout.totalEnergyBurned?.quantity ?? null,
-    heartRate: normalizeHeartRate(heartRate, timeRange),
-    route: normalizeRoute(routePoints),
+    heartRate: clipHeartRate(heartRate, timeRange),
+    route: sortByTime(routePoints),
     isRouteConsentRequired: false,
   };
 }
