@@ -12,5 +12,6 @@ export function launchChromium(): Promise<Browser> {
       `None of ${EXECUTABLE_NAMES.join(', ')} is on PATH. Install Chromium or set CHROMIUM_PATH.`,
     );
   }
-  return chromium.launch({ executablePath });
+  // Without a GPU, Chromium emulates one, which is slower than its software renderer.
+  return chromium.launch({ executablePath, args: ['--disable-gpu'] });
 }

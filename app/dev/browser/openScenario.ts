@@ -8,6 +8,7 @@ const READY_TIMEOUT_MS = 180_000;
 export type PhonePageOptions = {
   colorScheme?: 'light' | 'dark';
   viewport?: { width: number; height: number };
+  deviceScaleFactor?: number;
 };
 
 export type PhonePage = {
@@ -20,12 +21,16 @@ export type PhonePage = {
 /** Opens an empty phone-sized page in a browser context of its own. `page.close()` ends both. */
 export async function createPhonePage(
   browser: Browser,
-  { colorScheme = 'light', viewport = PHONE_VIEWPORT }: PhonePageOptions = {},
+  {
+    colorScheme = 'light',
+    viewport = PHONE_VIEWPORT,
+    deviceScaleFactor = 2,
+  }: PhonePageOptions = {},
 ): Promise<PhonePage> {
   const page = await browser.newPage({
     colorScheme,
     viewport,
-    deviceScaleFactor: 2,
+    deviceScaleFactor,
     locale: 'en-GB',
     // The zone of the sample tracks and photos.
     timezoneId: 'Europe/Vienna',
@@ -50,8 +55,9 @@ export async function openScenario(
   page: Page,
   previewUrl: string,
   scenarioName: string,
+  devServerUrl?: string,
 ): Promise<void> {
-  await page.goto(new URL(buildScenarioQuery(scenarioName), previewUrl).href, {
+  await page.goto(new URL(buildScenarioQuery(scenarioName, devServerUrl), previewUrl).href, {
     timeout: READY_TIMEOUT_MS,
   });
   // The entry sets `window.preview` synchronously, so it is missing only after a bundle error.

@@ -3,27 +3,30 @@ import path from 'node:path';
 import { Command } from 'commander';
 import type { Browser } from 'playwright-core';
 
-import { launchChromium } from '../browser/launchChromium';
+import { enlargeText, NARROW_VIEWPORT } from '../browser/displaySettings';
+import { forEachConcurrently } from '../browser/forEachConcurrently';
 import { createPhonePage, openScenario, type PhonePageOptions } from '../browser/openScenario';
-import { startStaticPreview } from '../browser/staticPreview';
+import { runWithPreview } from '../browser/runWithPreview';
 import { SCENARIOS } from '../scenarios';
 import { resolveCallerPath } from './resolveCallerPath';
 import { runCommand } from './runCommand';
 
-const NARROW_VIEWPORT = { width: 320, height: 640 };
-const CONCURRENT_PAGE_COUNT = 2;
-
 type Options = { outputDirectory: string; filter: string; previewUrl?: string };
 
-type Screenshot = PhonePageOptions & { scenarioName: string; fileName: string };
+type Variant = PhonePageOptions & { hasLargeText?: boolean };
+
+type Screenshot = Variant & { scenarioName: string; fileName: string };
 
 function listScreenshots(filter: RegExp): Screenshot[] {
   return SCENARIOS.filter(({ isLive }) => !isLive)
     .flatMap(({ name, hasNarrowScreenshot }) => {
-      const variants: Record<string, PhonePageOptions> = {
+      const variants: Record<string, Variant> = {
         light: { colorScheme: 'light' },
         dark: { colorScheme: 'dark' },
-        ...(hasNarrowScreenshot && { '320': { viewport: NARROW_VIEWPORT } }),
+        ...(hasNarrowScreenshot && {
+          '320': { viewport: NARROW_VIEWPORT },
+          'large-text': { hasLargeText: true },
+        }),
       };
       return Object.entries(variants).map(([variant, options]) => ({
         ...options,
@@ -47,6 +50,9 @@ async function captureScreenshot(
     console.error(`${screenshot.fileName} failed. ${String(error)}`);
     process.exitCode = 1;
   });
+  if (screenshot.hasLargeText) {
+    await enlargeText(page);
+  }
   await page.screenshot({ path: filePath, animations: 'disabled' });
   await page.close();
   console.log(filePath);
@@ -58,20 +64,11 @@ async function captureScreenshots({ outputDirectory, filter, previewUrl }: Optio
   if (screenshots.length === 0) {
     throw new Error(`--filter ${filter} matches no scenario`);
   }
-  const browser = await launchChromium();
-  try {
-    const preview = previewUrl ? { url: previewUrl, stop() {} } : await startStaticPreview();
-    const captureRemaining = async () => {
-      for (let next = screenshots.shift(); next; next = screenshots.shift()) {
-        await captureScreenshot(browser, preview.url, outputDirectory, next);
-      }
-    };
-    await Promise.all(Array.from({ length: CONCURRENT_PAGE_COUNT }, captureRemaining)).finally(
-      preview.stop,
-    );
-  } finally {
-    await browser.close();
-  }
+  await runWithPreview(previewUrl, (browser, url) =>
+    forEachConcurrently(screenshots, (screenshot) =>
+      captureScreenshot(browser, url, outputDirectory, screenshot),
+    ),
+  );
 }
 
 runCommand(

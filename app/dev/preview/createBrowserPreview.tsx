@@ -6,6 +6,7 @@ import { ControlDrawer } from './ControlDrawer';
 import { ControlPanel } from './ControlPanel';
 import { createScenarioRun, type ScenarioRun } from './createScenarioRun';
 import { FramedPreview } from './FramedPreview';
+import { PAGE_TOOLS } from './pageTools';
 import type { PreviewHandle, ScenarioStatus } from './previewHandle';
 import { parsePreviewQuery } from './previewLocation';
 import { ScenarioView } from './ScenarioView';
@@ -24,16 +25,21 @@ async function performScenarioSteps(run: ScenarioRun): Promise<void> {
 
 /** Returns the root for the page's query and window width. */
 export function createBrowserPreview(): ComponentType {
-  const { scenarioName, hasControls } = parsePreviewQuery(window.location.search);
+  const { scenarioName, hasControls, devServerUrl } = parsePreviewQuery(window.location.search);
   if (hasControls && window.innerWidth >= MIN_FRAMED_WIDTH_PX) {
     return function WidePreview() {
       return <FramedPreview scenarioName={scenarioName} onScenarioSelect={openScenarioPage} />;
     };
   }
 
-  const run = createScenarioRun(scenarioName);
+  const run = createScenarioRun(scenarioName, devServerUrl);
   const { device, controlGroups } = run;
-  const handle: PreviewHandle = { status: { kind: 'loading' }, device, controlGroups };
+  const handle: PreviewHandle = {
+    status: { kind: 'loading' },
+    device,
+    controlGroups,
+    tools: PAGE_TOOLS,
+  };
   const setStatus = (status: ScenarioStatus) => (handle.status = status);
   window.preview = handle;
   addPhoneChrome(device.clock.getNowMs());

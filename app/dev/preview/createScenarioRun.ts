@@ -11,6 +11,7 @@ import { startAppProcess } from '../seeding/simulatedApp';
 import { createControlGroups } from './createControlGroups';
 import { readBundledSampleFile } from './readBundledSampleFile';
 import { createRideSimulator } from './rideSimulator';
+import { suppressConsoleError } from './suppressConsoleError';
 
 // `npm run dev` sets the variable.
 const DEV_SERVER_URL = process.env.EXPO_PUBLIC_DEV_SERVER_URL || 'http://127.0.0.1:8787';
@@ -31,9 +32,9 @@ function findScenario(scenarioName: string): Scenario {
 }
 
 /** Connects a scenario to a new fake phone and an empty in-memory database. */
-export function createScenarioRun(scenarioName: string) {
+export function createScenarioRun(scenarioName: string, devServerUrl = DEV_SERVER_URL) {
   const scenario = findScenario(scenarioName);
-  const { isLive = false } = scenario;
+  const { isLive = false, expectedError } = scenario;
   const device = createFakeDevice({
     readSampleFile: readBundledSampleFile,
     ...(isLive ? { startTimeMs: Date.now() } : { seed: SCENARIO_SEED }),
@@ -49,7 +50,7 @@ export function createScenarioRun(scenarioName: string) {
   const uiPorts: UiPorts = { ...device.ui, TrackMap: SvgTrackMap, ...scenario.uiPorts };
 
   async function loadApp(): Promise<ScenarioApp> {
-    return { device, server, ride, devServerUrl: DEV_SERVER_URL, context: await loadContext() };
+    return { device, server, ride, devServerUrl, context: await loadContext() };
   }
 
   return {
@@ -64,7 +65,9 @@ export function createScenarioRun(scenarioName: string) {
     /** Returns a function that stops the clock and the ride. */
     start(): () => void {
       const stopClock = isLive ? device.clock.followRealTime() : undefined;
+      const restoreConsole = expectedError && suppressConsoleError(expectedError);
       return () => {
+        restoreConsole?.();
         stopClock?.();
         ride.stop();
       };

@@ -1,4 +1,5 @@
 import type { FakeDevice } from '../fakes/fakeDevice';
+import type { PAGE_TOOLS } from './pageTools';
 
 export type ControlGroup = { title: string; controls: { label: string; run: () => unknown }[] };
 
@@ -9,6 +10,7 @@ export type PreviewHandle = {
   status: ScenarioStatus;
   device: FakeDevice;
   controlGroups: ControlGroup[];
+  tools: typeof PAGE_TOOLS;
 };
 
 declare global {

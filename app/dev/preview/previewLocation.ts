@@ -2,9 +2,14 @@ export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
 export const DEFAULT_SCENARIO_NAME = 'default';
 
-/** The query that shows only the app. */
-export function buildScenarioQuery(scenarioName: string): string {
-  return `?${new URLSearchParams({ scenario: scenarioName, controls: 'off' }).toString()}`;
+/** The query that shows only the app. `devServerUrl` replaces the server of `npm run dev`. */
+export function buildScenarioQuery(scenarioName: string, devServerUrl?: string): string {
+  const query = new URLSearchParams({
+    scenario: scenarioName,
+    controls: 'off',
+    ...(devServerUrl && { server: devServerUrl }),
+  });
+  return `?${query.toString()}`;
 }
 
 export function parsePreviewQuery(search: string) {
@@ -12,5 +17,6 @@ export function parsePreviewQuery(search: string) {
   return {
     scenarioName: query.get('scenario') ?? DEFAULT_SCENARIO_NAME,
     hasControls: query.get('controls') !== 'off',
+    devServerUrl: query.get('server') ?? undefined,
   };
 }

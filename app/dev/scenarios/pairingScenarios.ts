@@ -8,7 +8,6 @@ import {
   setMode,
 } from '../seeding/seedData';
 import type { Scenario } from './scenario';
-import { WITHOUT_ERROR_LOG } from './setupScenarios';
 import { press, waitForText, type Step } from './steps';
 
 type PairingOptions = { serverUrl?: string; steps?: Step[]; seed?: Scenario['seed'] };
@@ -52,7 +51,7 @@ export const PAIRING_SCENARIOS: Scenario[] = [
     steps: [press('Connect'), waitForText('Saved, but the test failed')],
   }),
   {
-    ...WITHOUT_ERROR_LOG,
+    expectedError: /credential store is locked/,
     ...createPairingScenario('pairing-save-failed', {
       seed: ({ device }) => void (device.credentialStore.isLocked = true),
       steps: [press('Connect'), waitForText(/Could not save/)],

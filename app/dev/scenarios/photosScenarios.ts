@@ -59,13 +59,16 @@ export const PHOTOS_SCENARIOS: Scenario[] = [
     },
     /could not be read/,
   ),
-  buildPhotosScenario(
-    'picker-failed',
-    ({ device: { photoSource } }) => {
-      photoSource.pickError = new Error('The picker could not be presented');
-    },
-    'Could not open your photos',
-  ),
+  {
+    expectedError: /picker could not be presented/,
+    ...buildPhotosScenario(
+      'picker-failed',
+      ({ device: { photoSource } }) => {
+        photoSource.pickError = new Error('The picker could not be presented');
+      },
+      'Could not open your photos',
+    ),
+  },
   buildPhotosScenario('access-denied', ({ device: { photoSource } }) => {
     photoSource.access = 'denied';
   }),

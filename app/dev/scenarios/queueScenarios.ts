@@ -86,6 +86,7 @@ export const QUEUE_SCENARIOS: Scenario[] = [
   buildQueueScenario('all-photos', seedLongLists, [press('Show all 10')]),
   {
     name: 'queue-error',
+    expectedError: /no such table/,
     seed: pairInManualMode,
     steps: [openTab('Queue'), runAction(hidePositionsTable), waitForText('Can’t show the queue')],
   },

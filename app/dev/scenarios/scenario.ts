@@ -27,8 +27,10 @@ export type Scenario = {
   uiPorts?: Partial<UiPorts>;
   /** Set it when the app is expected never to hide the splash screen. */
   staysOnSplashScreen?: boolean;
+  /** Matches the error that the scenario causes on purpose, which keeps it out of the console. */
+  expectedError?: RegExp;
   /** Performed on the DOM after the app is mounted, so only in the browser. */
   steps?: Step[];
-  /** Adds a screenshot at 320 points wide. */
+  /** Adds a screenshot at 320 points wide and one at 200% text size. */
   hasNarrowScreenshot?: boolean;
 };

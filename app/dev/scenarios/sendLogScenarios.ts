@@ -75,6 +75,7 @@ export const SEND_LOG_SCENARIOS: Scenario[] = [
   },
   {
     name: 'send-log-error',
+    expectedError: /no such table/,
     async seed(app) {
       await pairServer(app);
       await app.context.database.execute('DROP TABLE send_log');

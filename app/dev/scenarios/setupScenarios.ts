@@ -13,9 +13,6 @@ import { openTab, press, runAction, scrollTo, typeInto, waitForText, type Step }
 
 const ENTER_SERVER = [typeInto('Server URL', EXAMPLE_SERVER_URL), typeInto('Token', DEV_TOKEN)];
 
-/** For a scenario whose failure is deliberate, and so is not a console error. */
-export const WITHOUT_ERROR_LOG = { ports: { logError: () => {} } };
-
 const resetPermissions = ({ device }: ScenarioApp) => device.resetPermissions();
 
 /** Opens Setup with a saved server. `seed` runs after the server is saved. */
@@ -99,7 +96,7 @@ const FORM_SCENARIOS: Scenario[] = [
   ]),
   createSetupScenario('setup-http-saved', [], (app) => pairServer(app, 'http://nas.local:8787')),
   {
-    ...WITHOUT_ERROR_LOG,
+    expectedError: /credential store is locked/,
     name: 'setup-save-failed',
     steps: [
       ...ENTER_SERVER,
@@ -117,7 +114,7 @@ const FORM_SCENARIOS: Scenario[] = [
     device.credentialStore.credentials = null;
   }),
   {
-    ...WITHOUT_ERROR_LOG,
+    expectedError: /credential store is locked/,
     ...createSetupScenario('setup-token-unreadable', [], ({ device }) => {
       device.credentialStore.isLocked = true;
     }),

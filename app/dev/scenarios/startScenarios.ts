@@ -11,15 +11,18 @@ export const START_SCENARIOS: Scenario[] = [
   },
   {
     name: 'start-database-error',
+    expectedError: /unable to open database file/,
     hasNarrowScreenshot: true,
     ports: { openConnection: () => Promise.reject(new Error('unable to open database file')) },
   },
   {
     name: 'start-newer-database',
+    expectedError: /NewerDatabaseError/,
     ports: { openConnection: () => Promise.reject(new NewerDatabaseError(SCHEMA_VERSION + 1)) },
   },
   {
     name: 'start-render-error',
+    expectedError: /The map view failed to render/,
     async seed(app) {
       await pairServer(app);
       await recordTrack(app, 5);

@@ -204,8 +204,15 @@ const ISSUE_SCENARIOS: Scenario[] = [
   buildMorningScenario('issue-location-imprecise', ({ device }) => {
     device.location.access.isPrecise = false;
   }),
-  buildMorningScenario('issue-recording-failed', ({ device }) => {
-    device.location.startError = new Error('The location task could not be registered');
+  buildMorningScenario(
+    'issue-recording-failed',
+    ({ device }) => {
+      device.location.startError = new Error('The location task could not be registered');
+    },
+    { expectedError: /could not be registered/ },
+  ),
+  buildMorningScenario('issue-future-fix', ({ device }) => {
+    device.location.access.isBlockedByFutureFix = true;
   }),
   buildMorningScenario('issue-health-denied', ({ device }) => (device.health.access = 'denied')),
   buildMorningScenario('issue-photos-denied', ({ device }) => {

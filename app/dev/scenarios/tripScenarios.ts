@@ -51,6 +51,7 @@ export const TRIP_SCENARIOS: Scenario[] = [
   },
   {
     name: 'trips-error',
+    expectedError: /no such table/,
     seed: seedOneTrip,
     steps: [
       ...OPEN_TRIPS_STEPS,

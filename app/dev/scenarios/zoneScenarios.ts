@@ -4,7 +4,7 @@ import { saveZone } from '../../src/services/saveZone';
 import { offsetCoordinates, ORIGIN } from '../generators/offsetCoordinates';
 import { addWorkout, recordTrack } from '../seeding/seedData';
 import type { Scenario, ScenarioApp } from './scenario';
-import { createSetupScenario, WITHOUT_ERROR_LOG } from './setupScenarios';
+import { createSetupScenario } from './setupScenarios';
 import { press, runAction, scrollTo, typeInto, waitForText } from './steps';
 
 const ADD_ZONE = press('Add private zone');
@@ -38,7 +38,6 @@ export const ZONE_SCENARIOS: Scenario[] = [
   { ...createSetupScenario('zone-edit', [OPEN_HOME], addZones), hasNarrowScreenshot: true },
   createSetupScenario('zone-locating', [ADD_ZONE], withholdFix),
   {
-    ...WITHOUT_ERROR_LOG,
     ...createSetupScenario(
       'zone-no-fix',
       [

@@ -2,11 +2,13 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
+import { useServiceContext } from '../state/appState';
 import { DARK_THEME, radius, spacing, TAB_BAR_HEIGHT } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import { Text } from './Text';
@@ -26,14 +28,20 @@ export type ToastContent = {
 };
 
 export function showToast(content: ToastContent): void {
-  const { kind, title, message } = content;
-  Toast.show({ type: 'app', props: content, visibilityTime: TOAST_APPEARANCES[kind].durationMs });
+  const { title, message } = content;
+  Toast.show({ type: 'app', props: { ...content }, autoHide: false });
   AccessibilityInfo.announceForAccessibility(message ? `${title}. ${message}` : title);
 }
 
 function ToastCard({ isVisible, props }: ToastConfigParams<ToastContent>) {
   const { colors } = useTheme();
-  const { Glyph, color } = TOAST_APPEARANCES[props.kind];
+  const { clock } = useServiceContext();
+  const { Glyph, color, durationMs } = TOAST_APPEARANCES[props.kind];
+  // Each toast has its own `props` object, so one that replaces another restarts the timer.
+  useEffect(
+    () => (isVisible ? clock.setTimer(() => Toast.hide(), durationMs) : undefined),
+    [clock, durationMs, isVisible, props],
+  );
   return (
     // The library keeps a hidden toast mounted outside the screen.
     <View aria-hidden={!isVisible} style={[styles.card, { backgroundColor: colors.toast }]}>
@@ -54,7 +62,11 @@ function ToastCard({ isVisible, props }: ToastConfigParams<ToastContent>) {
   );
 }
 
-const TOAST_CONFIG: ToastConfig = { app: (parameters) => <ToastCard {...parameters} /> };
+const TOAST_CONFIG: ToastConfig = {
+  app: (parameters) => <ToastCard {...parameters} />,
+  // Until the first toast, the library mounts an empty, focusable one of this type.
+  success: () => null,
+};
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
