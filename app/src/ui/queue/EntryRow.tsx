@@ -26,16 +26,19 @@ export function EntryRow({ entry, ...swipeProps }: EntryRowProps) {
   const isDeletable = state !== 'sending';
   return (
     <SwipeToDelete {...swipeProps} isEnabled={isDeletable}>
-      <ListRow
-        title={title}
-        subtitle={failureReason ?? subtitle}
-        subtitleTone={failureReason === null ? 'neutral' : 'danger'}
-        leading={<EntryIcon entry={entry} />}
-        trailing={<StateBadge state={state} />}
-        onPress={() => navigation.navigate(DETAIL_ROUTES[entry.kind], { id })}
-        accessibilityActions={isDeletable ? DELETE_ACTIONS : []}
-        onAccessibilityAction={swipeProps.onDelete}
-      />
+      {(isUncovered) => (
+        <ListRow
+          title={title}
+          subtitle={failureReason ?? subtitle}
+          subtitleTone={failureReason === null ? 'neutral' : 'danger'}
+          leading={<EntryIcon entry={entry} />}
+          trailing={<StateBadge state={state} />}
+          // The release that ends a swipe can also arrive as a press.
+          onPress={() => !isUncovered && navigation.navigate(DETAIL_ROUTES[entry.kind], { id })}
+          accessibilityActions={isDeletable ? DELETE_ACTIONS : []}
+          onAccessibilityAction={swipeProps.onDelete}
+        />
+      )}
     </SwipeToDelete>
   );
 }

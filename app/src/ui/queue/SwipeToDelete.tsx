@@ -18,7 +18,8 @@ type SwipeToDeleteProps = {
   isEnabled: boolean;
   onOpen: () => void;
   onDelete: () => void;
-  children: ReactNode;
+  /** `isUncovered` is true from the start of a swipe until the row has closed again. */
+  children: (isUncovered: boolean) => ReactNode;
 };
 
 export function SwipeToDelete({
@@ -69,7 +70,7 @@ export function SwipeToDelete({
         </View>
       )}
     >
-      {children}
+      {children(isUncovered)}
     </ReanimatedSwipeable>
   );
 }
