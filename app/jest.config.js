@@ -1,9 +1,4 @@
-const TRANSFORMED_PACKAGES = [
-  'lucide-react-native',
-  '@shopify/flash-list',
-  'uuid',
-  'standard-navigation',
-];
+const TRANSFORMED_PACKAGES = ['lucide-react-native', 'uuid', 'standard-navigation'];
 
 /** Screen and adapter tests run once under each platform's preset. */
 function createPlatformProject(platform) {
@@ -29,7 +24,20 @@ const logicProject = {
   setupFilesAfterEnv: ['<rootDir>/test/support/setupTests.ts'],
 };
 
+const browserProject = {
+  displayName: 'browser',
+  testMatch: ['<rootDir>/test/browser/*.test.ts'],
+  globalSetup: '<rootDir>/test/browser/support/globalSetup.ts',
+  globalTeardown: '<rootDir>/test/browser/support/globalTeardown.ts',
+  setupFilesAfterEnv: ['<rootDir>/test/support/setupTests.ts'],
+};
+
 module.exports = {
   testTimeout: 60_000,
-  projects: [logicProject, createPlatformProject('ios'), createPlatformProject('android')],
+  projects: [
+    logicProject,
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+    browserProject,
+  ],
 };

@@ -1,0 +1,3 @@
+export default async function stopPreview(): Promise<void> {
+  await globalThis.runningPreview.stop();
+}
