@@ -16,7 +16,12 @@ const APPROXIMATE_ACCURACY_M = 3000;
 
 export function createFakeLocationSource(clock: FakeClock, lifecycle: AppLifecycle) {
   const state = {
-    access: { permission: 'always', isPrecise: true, areServicesEnabled: true } as LocationAccess,
+    access: {
+      permission: 'always',
+      isPrecise: true,
+      areServicesEnabled: true,
+      isBlockedByFutureFix: false,
+    } as LocationAccess,
     /** The most that the user grants when the system asks. */
     permissionAnswer: 'always' as Exclude<LocationAccess['permission'], 'undetermined'>,
     permissionRequests: [] as ('foreground' | 'background')[],

@@ -23,6 +23,7 @@ export function createControlGroups(device: FakeDevice, ride: RideSimulator): Co
         permission: 'always',
         isPrecise: true,
         areServicesEnabled: true,
+        isBlockedByFutureFix: false,
         ...access,
       };
     });

@@ -4,7 +4,7 @@ import { Share } from 'react-native';
 import type { UiPorts } from '../ports/uiPorts';
 import { getDeviceLocale } from './deviceLocale';
 import { playHaptic } from './haptics';
-import { openAppSettings, openLocationSettings, subscribeToLinks } from './linking';
+import { createLinkSubscriber, openAppSettings, openLocationSettings } from './linking';
 
 export function createUiPorts(TrackMap: UiPorts['TrackMap']): UiPorts {
   return {
@@ -16,7 +16,7 @@ export function createUiPorts(TrackMap: UiPorts['TrackMap']): UiPorts {
     async shareText(text) {
       await Share.share({ message: text });
     },
-    subscribeToLinks,
+    subscribeToLinks: createLinkSubscriber(),
     hideSplashScreen: () => SplashScreen.hide(),
   };
 }

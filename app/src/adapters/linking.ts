@@ -1,5 +1,6 @@
 import { Linking, Platform } from 'react-native';
 
+import type { UiPorts } from '../ports/uiPorts';
 import { logError } from './deviceLog';
 
 export function openAppSettings(): Promise<void> {
@@ -13,18 +14,23 @@ export function openLocationSettings(): Promise<void> {
     : openAppSettings();
 }
 
-export function subscribeToLinks(listener: (link: string) => void): () => void {
-  let isSubscribed = true;
-  const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
-  Linking.getInitialURL()
-    .then((link) => {
-      if (isSubscribed && link) {
-        listener(link);
-      }
-    })
-    .catch((error) => logError('Reading the launch link failed', error));
-  return () => {
-    isSubscribed = false;
-    subscription.remove();
+/** Reports the launch link once, although the system repeats it whenever the views remount. */
+export function createLinkSubscriber(): UiPorts['subscribeToLinks'] {
+  let reportedLaunchLink: string | null = null;
+  return (listener) => {
+    let isSubscribed = true;
+    const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+    Linking.getInitialURL()
+      .then((link) => {
+        if (isSubscribed && link && link !== reportedLaunchLink) {
+          reportedLaunchLink = link;
+          listener(link);
+        }
+      })
+      .catch((error) => logError('Reading the launch link failed', error));
+    return () => {
+      isSubscribed = false;
+      subscription.remove();
+    };
   };
 }

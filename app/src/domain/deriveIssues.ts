@@ -40,6 +40,7 @@ function findLocationIssues(facts: StatusFacts): Issue[] {
   }
   return [
     facts.hasLocationStartFailed && ISSUES.recordingFailed,
+    facts.locationAccess.isBlockedByFutureFix && ISSUES.blockedByFutureFix,
     !isPrecise && ISSUES.locationImprecise,
     permission === 'while_using' && ISSUES.locationNotAlways,
   ].filter((issue) => issue !== false);

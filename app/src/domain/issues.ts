@@ -58,6 +58,12 @@ export const ISSUES = {
     message: 'The phone did not start location updates.',
     fixAction: 'retry',
   },
+  blockedByFutureFix: {
+    code: 'recording_failed',
+    title: 'A wrong date stopped recording',
+    message: 'A position was dated in the future. Check the phone’s clock, then restart the phone.',
+    fixAction: 'retry',
+  },
   noServer: {
     code: 'no_server',
     title: 'No server connected',

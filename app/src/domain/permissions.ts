@@ -3,6 +3,8 @@ export type LocationAccess = {
   /** False when the user granted only approximate location. */
   isPrecise: boolean;
   areServicesEnabled: boolean;
+  /** True when the system withholds new fixes because it has seen one dated in the future. */
+  isBlockedByFutureFix: boolean;
 };
 
 /** `requested` means that the user answered and the system hides the answer, as HealthKit does. */

@@ -1,9 +1,13 @@
 import { isValidCoordinates, roundCoordinates, type TrackPoint } from './geo';
+import { normalizeMagnitude } from './measurement';
 import type { QueueFields } from './queue';
-import { isWireTime } from './time';
+import { isWireTime, MINUTE_MS } from './time';
 import { findZoneAt, type Zone } from './zone';
 
 const MAX_PLAUSIBLE_BPM = 1000;
+
+/** Watches measure every few seconds in a workout, and about every 5 minutes at rest. */
+const MAX_WORKOUT_SAMPLE_INTERVAL_MS = 4 * MINUTE_MS;
 
 export type HeartRateSample = { timeMs: number; bpm: number };
 
@@ -86,11 +90,27 @@ export function selectPublicRoute(route: TrackPoint[], zones: Zone[]): TrackPoin
     .filter((point) => findZoneAt(point, zones) === null);
 }
 
-/** True when `source` has something that the stored `workout` lacks. */
-export function canGainSamples(workout: Workout, source: SourceWorkout): boolean {
+/** Sparse heart rate counts as missing: it can be the watch's resting samples of that period. */
+export function isIncomplete(workout: Workout): boolean {
+  const expectedSampleCount = (workout.endMs - workout.startMs) / MAX_WORKOUT_SAMPLE_INTERVAL_MS;
   return (
-    (workout.heartRateSampleCount === 0 && source.heartRate.length > 0) ||
-    decideRouteAvailability(source, workout.routeAvailability) !== workout.routeAvailability
+    workout.routeAvailability !== 'read' || workout.heartRateSampleCount <= expectedSampleCount
+  );
+}
+
+export function hasNewTotal(workout: Workout, source: SourceWorkout): boolean {
+  return (
+    (workout.distanceM === null && normalizeMagnitude(source.distanceM) !== null) ||
+    (workout.energyKcal === null && normalizeMagnitude(source.energyKcal) !== null)
+  );
+}
+
+/** True when `source` has something that the stored `workout` lacks. */
+export function canGainData(workout: Workout, source: SourceWorkout): boolean {
+  return (
+    source.heartRate.length > workout.heartRateSampleCount ||
+    decideRouteAvailability(source, workout.routeAvailability) !== workout.routeAvailability ||
+    hasNewTotal(workout, source)
   );
 }
 

@@ -1,11 +1,17 @@
 import { isWorkoutImportEnabled, type Settings } from '../domain/settings';
 import { DAY_MS, MINUTE_MS } from '../domain/time';
-import { canGainSamples, type SourceWorkout, type Workout } from '../domain/workout';
+import {
+  canGainData,
+  hasNewTotal,
+  isIncomplete,
+  type SourceWorkout,
+  type Workout,
+} from '../domain/workout';
 import type { SqlExecutor } from '../storage/database';
 import { hasKey, insertKey } from '../storage/deduplicationRepository';
 import { requeueItem } from '../storage/queueRepository';
 import { readSettings, updateSettings } from '../storage/settingsRepository';
-import { findWorkout, listIncompleteWorkouts, saveWorkout } from '../storage/workoutRepository';
+import { findWorkout, listWorkouts, saveWorkout } from '../storage/workoutRepository';
 import { generateId, notifyChange, type ServiceContext } from './context';
 import { saveMissingSamples } from './saveWorkoutSamples';
 import { TimeoutError, waitWithTimeout } from './timeouts';
@@ -115,7 +121,7 @@ async function importNewWorkouts(context: ServiceContext, cursor: ReadCursor): P
 async function refreshWorkout(context: ServiceContext, listed: Workout): Promise<void> {
   const { clock, database, health } = context;
   const source = await waitForHealthStore(context, health.readWorkout(listed.sourceId));
-  if (source === null || !canGainSamples(listed, source)) {
+  if (source === null || !canGainData(listed, source)) {
     return;
   }
   await database.runTransaction(async (transaction) => {
@@ -124,7 +130,8 @@ async function refreshWorkout(context: ServiceContext, listed: Workout): Promise
     if (workout === null || !isWorkoutImportEnabled(await readSettings(transaction))) {
       return;
     }
-    if (await saveMissingSamples(clock, transaction, workout, source)) {
+    const hasGainedSamples = await saveMissingSamples(clock, transaction, workout, source);
+    if (hasGainedSamples || hasNewTotal(workout, source)) {
       await saveWorkout(transaction, workout.id, source, clock.getNowMs());
       await requeueItem(transaction, 'workouts', workout.id, clock.getNowMs());
     }
@@ -146,7 +153,7 @@ export async function importWorkouts(context: ServiceContext): Promise<void> {
     if (access !== 'granted' && access !== 'requested') {
       return;
     }
-    const incompleteWorkouts = await listIncompleteWorkouts(database);
+    const incompleteWorkouts = (await listWorkouts(database)).filter(isIncomplete);
     const cursor = getReadCursor(settings, clock.getNowMs());
     const areAllReadable = await importNewWorkouts(context, cursor);
     await runForEachWorkout(context, incompleteWorkouts, (workout) =>

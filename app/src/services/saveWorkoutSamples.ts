@@ -30,18 +30,16 @@ export async function savePublicRoute(
   return publicRoute.length > 0;
 }
 
-/** Saves the series that `workout` lacks and `source` has; resolves to whether it gained any. */
+/** Saves the samples that `workout` lacks and `source` has; resolves to whether it gained any. */
 export async function saveMissingSamples(
   clock: Clock,
   transaction: SqlExecutor,
   workout: Pick<Workout, 'id' | 'heartRateSampleCount' | 'routeAvailability'>,
   source: SourceWorkout,
 ): Promise<boolean> {
-  const heartRate =
-    workout.heartRateSampleCount === 0
-      ? await convertInSlices(clock, source.heartRate, selectValidHeartRate)
-      : [];
-  if (heartRate.length > 0) {
+  const heartRate = await convertInSlices(clock, source.heartRate, selectValidHeartRate);
+  const hasGainedHeartRate = heartRate.length > workout.heartRateSampleCount;
+  if (hasGainedHeartRate) {
     await saveHeartRate(transaction, workout.id, heartRate);
   }
 
@@ -53,5 +51,5 @@ export async function saveMissingSamples(
       availability === 'read' &&
       (await savePublicRoute(clock, transaction, workout.id, source.route));
   }
-  return heartRate.length > 0 || hasGainedRoute;
+  return hasGainedHeartRate || hasGainedRoute;
 }

@@ -56,12 +56,9 @@ export function listWaitingWorkouts(database: SqlExecutor, limit: number): Promi
   );
 }
 
-/** The workouts whose route or heart rate may still arrive in the health store. */
-export function listIncompleteWorkouts(database: SqlExecutor): Promise<Workout[]> {
-  return database.queryRows(
-    `${SELECT_WORKOUTS} WHERE heart_rate_sample_count = 0 OR route_availability <> 'read'
-     ORDER BY start_ms DESC`,
-  );
+/** Newest first, sent ones included, without samples. */
+export function listWorkouts(database: SqlExecutor): Promise<Workout[]> {
+  return database.queryRows(`${SELECT_WORKOUTS} ORDER BY start_ms DESC`);
 }
 
 /** Newest first. */

@@ -1,8 +1,10 @@
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
+import { Platform } from 'react-native';
 
-import { defineLocationTask } from '../../src/adapters/location/locationTask';
+import { defineLocationTask, isBlockedByFutureFix } from '../../src/adapters/location/locationTask';
 import { definePeriodicTask, registerPeriodicTask } from '../../src/adapters/periodicTask';
+import { DAY_MS } from '../../src/domain/time';
 import { buildLocation } from './support/buildLocation';
 
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
@@ -38,6 +40,15 @@ test('the location task logs an error event, which has no locations', async () =
   await getLastTask().execute({ data: null, error });
 
   expect(logError).toHaveBeenCalledWith(expect.any(String), error);
+});
+
+test('a fix dated next year is reported as blocking deliveries on Android only', async () => {
+  const location = { ...buildLocation(), timestamp: Date.now() + 365 * DAY_MS };
+  defineLocationTask(jest.fn());
+
+  await getLastTask().execute({ data: { locations: [location] }, error: null });
+
+  expect(isBlockedByFutureFix()).toBe(Platform.OS === 'android');
 });
 
 test('registers the defined periodic task with a 15-minute interval', async () => {

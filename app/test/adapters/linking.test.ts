@@ -1,12 +1,15 @@
 import { Linking } from 'react-native';
 
-import { subscribeToLinks } from '../../src/adapters/linking';
+import { createLinkSubscriber } from '../../src/adapters/linking';
 
 const LINK = 'triprecorder://pair';
 
 const library = jest.mocked(Linking);
 
-async function subscribeWithLaunchLink(launchLink: string | null, { isUnsubscribed = false } = {}) {
+async function subscribeWithLaunchLink(
+  launchLink: string | null,
+  { isUnsubscribed = false, subscribeToLinks = createLinkSubscriber() } = {},
+) {
   const listener = jest.fn();
   library.getInitialURL.mockResolvedValue(launchLink);
   library.addEventListener.mockReturnValue({ remove: jest.fn() });
@@ -34,6 +37,15 @@ test('reports a link opened while the app runs', async () => {
 
 test('does not report the launch link after unsubscribing', async () => {
   const listener = await subscribeWithLaunchLink(LINK, { isUnsubscribed: true });
+
+  expect(listener).not.toHaveBeenCalled();
+});
+
+test('does not report the launch link again after the views remount', async () => {
+  const subscribeToLinks = createLinkSubscriber();
+  await subscribeWithLaunchLink(LINK, { subscribeToLinks });
+
+  const listener = await subscribeWithLaunchLink(LINK, { subscribeToLinks });
 
   expect(listener).not.toHaveBeenCalled();
 });

@@ -149,6 +149,7 @@ describe('location updates', () => {
     [{ permission: 'denied' }, 'location_denied'],
     [{ isPrecise: false }, 'location_imprecise'],
     [{ areServicesEnabled: false }, 'location_services_off'],
+    [{ isBlockedByFutureFix: true }, 'recording_failed'],
   ])('with access %j, says "Not recording" and raises %s', async (access, code) => {
     const app = await createTestApp();
     Object.assign(app.device.location.access, access);

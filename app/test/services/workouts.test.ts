@@ -180,6 +180,29 @@ describe('late samples', () => {
     expect([second.id, first[series].length, second[series].length]).toEqual([first.id, 0, 12]);
   });
 
+  test('replace a single resting heart-rate sample', async () => {
+    const app = await createTestApp({ mode: 'manual' });
+    const { heartRate } = buildWorkout();
+    const { sourceId } = await addWorkout(app, { heartRate: heartRate.slice(0, 1) });
+    await sendNow(app.context);
+
+    app.device.health.updateWorkout(sourceId, { heartRate });
+    await sendNow(app.context);
+
+    expect(getSentBodies(app).map((body) => body.heartRate.length)).toEqual([1, 12]);
+  });
+
+  test('include a distance that was missing', async () => {
+    const app = await createTestApp({ mode: 'manual' });
+    const { sourceId } = await addWorkout(app, { route: [], distanceM: null });
+    await sendNow(app.context);
+
+    app.device.health.updateWorkout(sourceId, { distanceM: 5000 });
+    await sendNow(app.context);
+
+    expect(getSentBodies(app).map((body) => body.distanceM)).toEqual([null, 5000]);
+  });
+
   test('that never arrive cause no second request', async () => {
     const app = await createTestApp({ mode: 'manual' });
     await addWorkout(app, { route: [] });

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { recordTrack, waitForIdle } from '../../dev/seeding/seedData';
@@ -30,6 +31,20 @@ describe('start', () => {
     await screen.findByText('Could not open your data');
 
     await pressButton('Try again');
+
+    expect(await screen.findByText('Recording (Auto)')).toBeOnTheScreen();
+  });
+
+  test('opens the database again when the app comes to the foreground', async () => {
+    const app = await createTestApp();
+    const loadContext = jest
+      .fn(async () => app.context)
+      .mockRejectedValueOnce(new Error('unable to open database file'));
+    jest.mocked(AppState.addEventListener).mockClear();
+    await renderApp(app, { loadContext });
+    await screen.findByText('Could not open your data');
+
+    jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener('active'));
 
     expect(await screen.findByText('Recording (Auto)')).toBeOnTheScreen();
   });

@@ -3,7 +3,7 @@ import { PermissionsAndroid, Platform } from 'react-native';
 
 import type { LocationSource } from '../../ports/locationSource';
 import { convertLocationPermissions, convertLocationToFix } from './convertLocation';
-import { LOCATION_TASK_NAME } from './locationTask';
+import { isBlockedByFutureFix, LOCATION_TASK_NAME } from './locationTask';
 
 const NOTIFICATION_PERMISSION_MIN_API_LEVEL = 33;
 
@@ -37,7 +37,11 @@ export function createExpoLocationSource(): LocationSource {
         Location.getBackgroundPermissionsAsync(),
         Location.hasServicesEnabledAsync(),
       ]);
-      return { ...convertLocationPermissions(foreground, background.granted), areServicesEnabled };
+      return {
+        ...convertLocationPermissions(foreground, background.granted),
+        areServicesEnabled,
+        isBlockedByFutureFix: isBlockedByFutureFix(),
+      };
     },
 
     async requestForegroundPermission() {

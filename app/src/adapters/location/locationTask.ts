@@ -3,11 +3,25 @@ import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
 
 import type { Fix } from '../../domain/fix';
+import { MINUTE_MS } from '../../domain/time';
 import { logError } from '../deviceLog';
 import { convertLocationToFix } from './convertLocation';
 
 // The operating system stores this name, so changing it stops recording until the app is opened.
 export const LOCATION_TASK_NAME = 'record-positions';
+
+/** Allows for a phone whose clock is a few minutes behind satellite time. */
+const MAX_CLOCK_SKEW_MS = 10 * MINUTE_MS;
+
+let newestFixTimeMs = 0;
+
+/**
+ * On Android, expo-location drops every fix that is not newer than the newest one it has seen,
+ * until the process ends. One fix dated in the future therefore stops all deliveries.
+ */
+export function isBlockedByFutureFix(): boolean {
+  return Platform.OS === 'android' && newestFixTimeMs > Date.now() + MAX_CLOCK_SKEW_MS;
+}
 
 /**
  * Call it at module scope: an event for an undefined task unregisters that task. `onFixes` must
@@ -19,6 +33,8 @@ export function defineLocationTask(onFixes: (fixes: Fix[]) => Promise<unknown>):
       logError(`Task ${LOCATION_TASK_NAME} received an error instead of locations`, error);
       return;
     }
-    await onFixes(data.locations.map((location) => convertLocationToFix(location, Platform.OS)));
+    const fixes = data.locations.map((location) => convertLocationToFix(location, Platform.OS));
+    newestFixTimeMs = Math.max(newestFixTimeMs, ...fixes.map((fix) => fix.timeMs));
+    await onFixes(fixes);
   });
 }

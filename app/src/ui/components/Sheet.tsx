@@ -1,5 +1,13 @@
 import { useEffect, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -30,7 +38,6 @@ export type SheetProps = {
 
 /** A sheet covers toasts, so close it before showing one. */
 export function Sheet({ isVisible, ...panelProps }: SheetProps) {
-  const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
   return (
     <Modal
@@ -42,19 +49,43 @@ export function Sheet({ isVisible, ...panelProps }: SheetProps) {
       aria-label={panelProps.title}
       onRequestClose={panelProps.onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.overlay, { backgroundColor: colors.scrim }]}
-      >
-        <Pressable
-          role="button"
-          aria-label="Close"
-          onPress={panelProps.onClose}
-          style={styles.backdrop}
-        />
-        <SheetPanel {...panelProps} />
-      </KeyboardAvoidingView>
+      <SheetOverlay {...panelProps} />
     </Modal>
+  );
+}
+
+/**
+ * For a sheet that an outside event opens; render it after the navigator. iOS refuses a `Modal`
+ * while another one or a system picker is open, and the refused one then swallows every touch.
+ */
+export function RootSheet({ isVisible, ...panelProps }: SheetProps) {
+  if (Platform.OS !== 'ios') {
+    return <Sheet isVisible={isVisible} {...panelProps} />;
+  }
+  return (
+    isVisible && (
+      <View aria-modal style={StyleSheet.absoluteFill}>
+        <SheetOverlay {...panelProps} />
+      </View>
+    )
+  );
+}
+
+function SheetOverlay(panelProps: Omit<SheetProps, 'isVisible'>) {
+  const { colors } = useTheme();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.overlay, { backgroundColor: colors.scrim }]}
+    >
+      <Pressable
+        role="button"
+        aria-label="Close"
+        onPress={panelProps.onClose}
+        style={styles.backdrop}
+      />
+      <SheetPanel {...panelProps} />
+    </KeyboardAvoidingView>
   );
 }
 

@@ -101,7 +101,7 @@ export function useLocationPermissionFlow() {
       <PointList points={points} />
     </ConfirmSheet>
   );
-  return { startLocationFlow, locationSheet };
+  return { startLocationFlow, isLocationFlowOpen: isVisible, locationSheet };
 }
 
 function PointList({ points }: { points: SheetPoint[] }) {

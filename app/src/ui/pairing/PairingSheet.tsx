@@ -9,7 +9,7 @@ import { Button } from '../components/Button';
 import { MessageBox } from '../components/form/FieldMessage';
 import { SaveError } from '../components/form/SaveError';
 import { Notice } from '../components/Notice';
-import { Sheet } from '../components/Sheet';
+import { RootSheet } from '../components/Sheet';
 import { useAppNavigation } from '../navigation/routes';
 import { ConnectionResults } from '../setup/ConnectionResults';
 import { describeRemovedHeaders } from '../setup/serverText';
@@ -37,7 +37,7 @@ function getTestOutcome({ data, isError }: ConnectionTest): keyof typeof RESULT_
   return data.every(({ verdict }) => verdict === 'passed') ? 'passed' : 'failed';
 }
 
-/** Every step returns the same `Sheet`, because iOS cannot swap one modal for another. */
+/** Every step returns the same `RootSheet`, so that it stays open between steps. */
 export function PairingSheet() {
   const navigation = useAppNavigation();
   const { request, isOpen, connection, test, closeSheet } = usePairing();
@@ -54,7 +54,7 @@ export function PairingSheet() {
   if (!request.success) {
     const issue = request.error.issues[0];
     return (
-      <Sheet
+      <RootSheet
         {...sheetProps}
         icon={Unlink}
         tone="danger"
@@ -71,12 +71,12 @@ export function PairingSheet() {
           <Button label="Open Setup" onPress={openSetup} />
           <Button label="Cancel" variant="plain" onPress={closeSheet} />
         </ButtonColumn>
-      </Sheet>
+      </RootSheet>
     );
   }
   if (connection.data === undefined) {
     return (
-      <Sheet {...sheetProps} icon={Server} title="Connect to this server?">
+      <RootSheet {...sheetProps} icon={Server} title="Connect to this server?">
         <PairingQuestion serverUrl={request.data.serverUrl} />
         {connection.isError && <SaveError message="Could not save the server. Try again." />}
         <ButtonColumn>
@@ -92,13 +92,13 @@ export function PairingSheet() {
             onPress={closeSheet}
           />
         </ButtonColumn>
-      </Sheet>
+      </RootSheet>
     );
   }
   const { saved, removedHeaderCount } = connection.data;
   const outcome = getTestOutcome(test);
   return (
-    <Sheet {...sheetProps} {...RESULT_HEADERS[outcome]}>
+    <RootSheet {...sheetProps} {...RESULT_HEADERS[outcome]}>
       <ServerAddress serverUrl={saved.serverUrl} />
       <ConnectionResults test={test} />
       {removedHeaderCount > 0 && (
@@ -116,7 +116,7 @@ export function PairingSheet() {
           onPress={closeSheet}
         />
       )}
-    </Sheet>
+    </RootSheet>
   );
 }
 

@@ -11,20 +11,23 @@ import { Notice } from '../components/Notice';
 import { useAppNavigation } from '../navigation/routes';
 import { useStatus } from '../state/appState';
 
+type FirstLaunchNoticeProps = { isLocationFlowOpen: boolean; onAllowLocation: () => void };
+
 /** Leads a new user to the location permission, and on to Status once recording has started. */
-export function FirstLaunchNotice({ onAllowLocation }: { onAllowLocation: () => void }) {
+export function FirstLaunchNotice({ isLocationFlowOpen, onAllowLocation }: FirstLaunchNoticeProps) {
   const status = useStatus();
   const navigation = useAppNavigation();
-  const isRecordingNow = isRecording(status);
+  // Leaving the tab would make Android dismiss the sheet that still asks for "always".
+  const isFinished = isRecording(status) && !isLocationFlowOpen;
   const isAwaitingRecordingRef = useRef(false);
   useEffect(() => {
-    if (isRecordingNow && isAwaitingRecordingRef.current) {
+    if (isFinished && isAwaitingRecordingRef.current) {
       isAwaitingRecordingRef.current = false;
       if (navigation.isFocused()) {
         navigation.navigate('Tabs', { screen: 'Status' });
       }
     }
-  }, [isRecordingNow, navigation]);
+  }, [isFinished, navigation]);
 
   const startButton = status.issues.some(
     ({ code }) => code === 'location_denied' || code === 'location_services_off',

@@ -35,7 +35,7 @@ export function SetupScreen() {
 function SetupForm({ storedServer }: { storedServer: StoredServer }) {
   const setup = useSetupForm(storedServer);
   const { serverForm, preferencesForm } = setup;
-  const { startLocationFlow, locationSheet } = useLocationPermissionFlow();
+  const { startLocationFlow, isLocationFlowOpen, locationSheet } = useLocationPermissionFlow();
   return (
     <FormScreen
       title="Setup"
@@ -49,7 +49,10 @@ function SetupForm({ storedServer }: { storedServer: StoredServer }) {
         />
       }
     >
-      <FirstLaunchNotice onAllowLocation={startLocationFlow} />
+      <FirstLaunchNotice
+        isLocationFlowOpen={isLocationFlowOpen}
+        onAllowLocation={startLocationFlow}
+      />
       <ServerSection
         form={serverForm}
         test={setup.test}

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { AppState as NativeAppState } from 'react-native';
 
 import type { ServiceContext } from '../../services/context';
 import { loadStatus } from '../../services/loadStatus';
@@ -34,6 +35,20 @@ export function useAppStart(loadContext: LoadContext) {
       isCurrent = false;
     };
   }, [isLoading, loadContext]);
+
+  // iOS also mounts the views on a background launch, so a failure can be hours old when seen.
+  const hasFailed = startState.kind === 'failed';
+  useEffect(() => {
+    if (!hasFailed) {
+      return undefined;
+    }
+    const subscription = NativeAppState.addEventListener('change', (state) => {
+      if (state === 'active') {
+        setStartState({ kind: 'loading' });
+      }
+    });
+    return () => subscription.remove();
+  }, [hasFailed]);
 
   return { startState, retryStart: () => setStartState({ kind: 'loading' }) };
 }

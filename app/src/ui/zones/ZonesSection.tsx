@@ -20,7 +20,7 @@ export function ZonesSection() {
         {zones.length === 0 && (
           <ListRow
             title="Keep places to yourself"
-            subtitle="No location inside a zone, such as around your home, leaves this phone."
+            subtitle="No location inside a zone, such as around your home, is sent to your server."
             leading={<IconTile glyph={Shield} tone="accent" />}
           />
         )}

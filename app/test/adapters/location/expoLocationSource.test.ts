@@ -57,6 +57,7 @@ test('combines both permissions and the state of location services', async () =>
     permission: 'while_using',
     isPrecise: true,
     areServicesEnabled: false,
+    isBlockedByFutureFix: false,
   });
 });
 
