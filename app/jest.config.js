@@ -18,7 +18,20 @@ function createPlatformProject(platform) {
   };
 }
 
+/** The app's Babel preset turns async functions into generators, which Node does not need. */
+const NODE_TRANSFORM = {
+  '\\.[jt]s$': [
+    'babel-jest',
+    {
+      configFile: false,
+      presets: ['@babel/preset-typescript'],
+      plugins: ['@babel/plugin-transform-modules-commonjs'],
+    },
+  ],
+};
+
 const logicProject = {
+  transform: NODE_TRANSFORM,
   displayName: 'logic',
   testMatch: ['<rootDir>/test/{config,dev,domain,reliability,services,storage}/**/*.test.ts'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setupTests.ts'],
@@ -34,6 +47,7 @@ const browserProject = {
 
 module.exports = {
   testTimeout: 60_000,
+  maxWorkers: '100%',
   projects: [
     logicProject,
     createPlatformProject('ios'),

@@ -1,4 +1,4 @@
-import initSqlJs, { type Database, type SqlJsStatic } from 'sql.js';
+import initSqlJs, { type Database, type SqlJsStatic, type Statement } from 'sql.js';
 
 import type { SqlConnection, SqlValue } from '../../src/ports/sqlConnection';
 
@@ -6,16 +6,16 @@ const SQLITE_MAX_PAGE_COUNT = 4294967294;
 
 let sqlJsPromise: Promise<SqlJsStatic> | undefined;
 
-function readRows<Row>(database: Database, sql: string, parameters: SqlValue[]): Row[] {
-  const statement = database.prepare(sql, parameters);
+function readRows<Row>(statement: Statement, parameters: SqlValue[]): Row[] {
   try {
+    statement.bind(parameters);
     const rows: Row[] = [];
     while (statement.step()) {
       rows.push(statement.getAsObject() as Row);
     }
     return rows;
   } finally {
-    statement.free();
+    statement.reset();
   }
 }
 
@@ -58,9 +58,22 @@ export function createSqlJsStorage(initialBytes?: Uint8Array) {
       return database;
     }
 
+    // Compiling SQL is most of the time of a property test. Closing frees the statements.
+    const statements = new Map<string, Statement>();
+
+    function runStatement<Row>(sql: string, parameters: SqlValue[]): Row[] {
+      const currentDatabase = getDatabase();
+      const statement = statements.get(sql) ?? currentDatabase.prepare(sql);
+      statements.set(sql, statement);
+      return readRows(statement, parameters);
+    }
+
     return {
-      queryRows: async (sql, parameters) => readRows(getDatabase(), sql, parameters),
-      execute: async (sql, parameters) => getDatabase().run(sql, parameters).getRowsModified(),
+      queryRows: async (sql, parameters) => runStatement(sql, parameters),
+      async execute(sql, parameters) {
+        runStatement(sql, parameters);
+        return database.getRowsModified();
+      },
       async executeScript(sql) {
         getDatabase().exec(sql);
       },
