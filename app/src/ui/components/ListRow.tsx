@@ -10,7 +10,7 @@ import { Text } from './Text';
 type ListRowProps = Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityAction'> & {
   title: string;
   titleTone?: Tone;
-  /** At the end of the title's line, which leaves the full width to the subtitle. */
+  /** At the end of the title's line, or below the title at large text sizes. */
   titleDetail?: string;
   subtitle?: string;
   subtitleTone?: Tone;
@@ -42,8 +42,8 @@ export function ListRow({
     <>
       {leading && <View style={children ? styles.topAligned : null}>{leading}</View>}
       <View style={styles.text}>
-        <View style={styles.titleLine}>
-          <Text variant="label" color={titleTone} style={styles.text}>
+        <View style={!isLargeText && styles.titleLine}>
+          <Text variant="label" color={titleTone} style={!isLargeText && styles.text}>
             {title}
           </Text>
           {titleDetail !== undefined && (
