@@ -2,8 +2,8 @@ import { Dimensions, type TextProps } from 'react-native';
 
 const SCALED_PROPERTIES = ['font-size', 'line-height'];
 
-// react-native-web gives every `Text` a `dir` attribute.
-const TEXT_SELECTOR = '[dir], input, textarea';
+// react-native-web renders a `Text` with a `dir` attribute, and a nested one as a `span`.
+const TEXT_SELECTOR = '[dir], [dir] span, input, textarea';
 
 type Fiber = { memoizedProps: TextProps | null; return: Fiber | null };
 

@@ -49,16 +49,19 @@ export const PHOTOS_SCENARIOS: Scenario[] = [
     },
     /already picked/,
   ),
-  buildPhotosScenario(
-    'one-unreadable',
-    ({ device: { photoSource } }) => {
-      photoSource.selection = [
-        ...buildLibraryPhotos(4),
-        buildLibraryPhoto(4, { isUnreadable: true }),
-      ];
-    },
-    /could not be read/,
-  ),
+  {
+    expectedError: /cannot be read/,
+    ...buildPhotosScenario(
+      'one-unreadable',
+      ({ device: { photoSource } }) => {
+        photoSource.selection = [
+          ...buildLibraryPhotos(4),
+          buildLibraryPhoto(4, { isUnreadable: true }),
+        ];
+      },
+      /could not be read/,
+    ),
+  },
   {
     expectedError: /picker could not be presented/,
     ...buildPhotosScenario(

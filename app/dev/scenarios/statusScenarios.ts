@@ -219,9 +219,13 @@ const ISSUE_SCENARIOS: Scenario[] = [
     device.photoSource.access = 'denied';
   }),
   buildMorningScenario('issue-token-refused', ({ server }) => server.reply(401)),
-  buildMorningScenario('issue-token-unreadable', ({ device }) => {
-    device.credentialStore.isLocked = true;
-  }),
+  buildMorningScenario(
+    'issue-token-unreadable',
+    ({ device }) => {
+      device.credentialStore.isLocked = true;
+    },
+    { expectedError: /credential store is locked/ },
+  ),
   buildMorningScenario('issue-server-unreachable', ({ server }) =>
     server.reply(new Error('Network request failed')),
   ),

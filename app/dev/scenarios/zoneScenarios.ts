@@ -38,6 +38,7 @@ export const ZONE_SCENARIOS: Scenario[] = [
   { ...createSetupScenario('zone-edit', [OPEN_HOME], addZones), hasNarrowScreenshot: true },
   createSetupScenario('zone-locating', [ADD_ZONE], withholdFix),
   {
+    expectedError: /zoneCenter failed TimeoutError/,
     ...createSetupScenario(
       'zone-no-fix',
       [
