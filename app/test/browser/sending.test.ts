@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../../src/domain/time';
 import { waitUntil } from '../support/waitUntil';
 import { launchApp, startServer } from './support/launchApp';
 import { fetchFeatures, fetchLatitudes } from './support/serverExport';
@@ -85,12 +86,15 @@ test('positions outlast a refused token and arrive once it is corrected', async 
 });
 
 test('the ride of the default scenario reaches the server', async () => {
+  const seededPositionCount = 60;
   const server = await startServer();
+  const page = await launchApp({ scenarioName: 'default', server });
+  await waitUntil(async () => expect(await fetchFeatures(server, 'workout')).toHaveLength(1));
+  await expectText(page, /\b\d\spositions? waiting/);
 
-  await launchApp({ scenarioName: 'default', server });
+  await page.evaluate((waitMs) => window.preview!.device.clock.advance(waitMs), 15 * MINUTE_MS);
 
-  await waitUntil(async () => {
-    expect((await fetchLatitudes(server)).length).toBeGreaterThanOrEqual(60);
-    expect(await fetchFeatures(server, 'workout')).toHaveLength(1);
-  });
+  await waitUntil(async () =>
+    expect((await fetchLatitudes(server)).length).toBeGreaterThan(seededPositionCount),
+  );
 });
