@@ -19,12 +19,21 @@ import { useLivePages, type Page } from '../state/useLiveQuery';
 
 const MIN_ROW_HEIGHT = 76;
 
+/** A page holds whole days, and enough of them that a scroll does not stop at each one. */
+const MIN_PAGE_TRIP_COUNT = 10;
+
 async function loadTripPage(
   context: ServiceContext,
   beforeMs: number | null,
 ): Promise<Page<Trip, number>> {
-  const day = await loadTripDay(context, beforeMs ?? undefined);
-  return { items: day?.trips ?? [], nextCursor: day?.nextBeforeMs ?? null };
+  const items: Trip[] = [];
+  let nextCursor = beforeMs;
+  do {
+    const day = await loadTripDay(context, nextCursor ?? undefined);
+    items.push(...(day?.trips ?? []));
+    nextCursor = day?.nextBeforeMs ?? null;
+  } while (nextCursor !== null && items.length < MIN_PAGE_TRIP_COUNT);
+  return { items, nextCursor };
 }
 
 function TripRow({ trip: { startMs, endMs, track, state } }: { trip: Trip }) {
