@@ -14,16 +14,13 @@ import {
 import type { ServiceContext } from './context';
 import { SLICE_LENGTH } from './slices';
 
+const TRIPS_PER_LATER_PAGE = 10;
+
 /** Consecutive waiting positions without a trip gap. Trips are derived and never stored. */
 export type Trip = TimeRange & { track: Track; state: ItemState };
 
-/** The trips that started on one local day, newest first. */
-export type TripDay = {
-  dayStartMs: number;
-  trips: Trip[];
-  /** The argument for loading the next older day, or null when there is none. */
-  nextBeforeMs: number | null;
-};
+/** Newest first. `nextCursor` loads the older trips, and is null when there are none. */
+export type TripPage = { items: Trip[]; nextCursor: number | null };
 
 /** Reads in pages, so that a long track does not block the event loop. */
 async function loadTrack(database: SqlExecutor, filter: PositionFilter): Promise<Track> {
@@ -63,20 +60,19 @@ export async function loadTrip({ database }: ServiceContext, range: TimeRange): 
   return { startMs, endMs, track, state: await getTripState(database, range) };
 }
 
-/** Loads the newest day with a trip before `beforeMs`; resolves to null when there is none. */
-export async function loadTripDay(
+/** The first page, with `cursor` null, is only the newest day, so that the list appears at once. */
+export async function loadTripPage(
   context: ServiceContext,
-  beforeMs = ALL_TIME.endMs + 1,
-): Promise<TripDay | null> {
-  let range = await findTripBefore(context.database, beforeMs);
-  if (range === null) {
-    return null;
-  }
-  const dayStartMs = dayjs(range.startMs).startOf('day').valueOf();
+  cursor: number | null,
+): Promise<TripPage> {
   const trips: Trip[] = [];
-  while (range !== null && range.startMs >= dayStartMs) {
+  let range = await findTripBefore(context.database, cursor ?? ALL_TIME.endMs + 1);
+  const newestDayStartMs = dayjs(range?.startMs).startOf('day').valueOf();
+  const isOnPage = ({ startMs }: TimeRange) =>
+    cursor === null ? startMs >= newestDayStartMs : trips.length < TRIPS_PER_LATER_PAGE;
+  while (range !== null && isOnPage(range)) {
     trips.push(await loadTrip(context, range));
     range = await findTripBefore(context.database, range.startMs);
   }
-  return { dayStartMs, trips, nextBeforeMs: range === null ? null : range.endMs + 1 };
+  return { items: trips, nextCursor: range === null ? null : range.endMs + 1 };
 }

@@ -1,13 +1,13 @@
 import { recordTrack } from '../../dev/seeding/seedData';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/domain/time';
 import { deletePositions } from '../../src/services/editQueue';
-import { loadTodayTrack, loadTripDay } from '../../src/services/loadTracks';
+import { loadTodayTrack, loadTripPage } from '../../src/services/loadTracks';
 import { sendNow } from '../../src/services/sendNow';
 import { NOW_MS } from '../support/builders';
 import { createTestApp } from '../support/createTestApp';
 import { readCounts } from '../support/queueState';
 
-const getPointCounts = (day) => day.trips.map((trip) => trip.track.pointCount);
+const getPointCounts = (page) => page.items.map((trip) => trip.track.pointCount);
 
 /** Two trips today, of 5 and 4 positions, and one of 3 yesterday. */
 async function createAppWithTrips() {
@@ -26,22 +26,32 @@ test.each([
   await recordTrack(app, 1, { endMs: NOW_MS - gapMs });
   await recordTrack(app, 1, { endMs: NOW_MS });
 
-  expect(getPointCounts(await loadTripDay(app.context))).toEqual(expectedPointCounts);
+  expect(getPointCounts(await loadTripPage(app.context, null))).toEqual(expectedPointCounts);
 });
 
-test('pages hold one day each, newest first', async () => {
+test('the first page holds the newest day, and the next page the older trips', async () => {
   const app = await createAppWithTrips();
 
-  const today = await loadTripDay(app.context);
-  const yesterday = await loadTripDay(app.context, today.nextBeforeMs);
+  const today = await loadTripPage(app.context, null);
+  const yesterday = await loadTripPage(app.context, today.nextCursor);
 
   expect([today, yesterday].map(getPointCounts)).toEqual([[5, 4], [3]]);
-  expect(yesterday.nextBeforeMs).toBeNull();
+  expect(yesterday.nextCursor).toBeNull();
+});
+
+test('a later page holds ten trips', async () => {
+  const app = await createTestApp({ mode: 'manual' });
+  for (let ageDays = 0; ageDays < 12; ageDays += 1) {
+    await recordTrack(app, 1, { endMs: NOW_MS - ageDays * DAY_MS });
+  }
+  const { nextCursor } = await loadTripPage(app.context, null);
+
+  expect((await loadTripPage(app.context, nextCursor)).items).toHaveLength(10);
 });
 
 test('deleting a trip leaves the other trips', async () => {
   const app = await createAppWithTrips();
-  const { trips } = await loadTripDay(app.context);
+  const { items: trips } = await loadTripPage(app.context, null);
 
   await deletePositions(app.context, trips[1]);
 
@@ -53,7 +63,7 @@ test('sent positions form no trip', async () => {
 
   await sendNow(app.context);
 
-  expect(await loadTripDay(app.context)).toBeNull();
+  expect(await loadTripPage(app.context, null)).toEqual({ items: [], nextCursor: null });
 });
 
 test("today's track includes sent positions and no earlier day", async () => {

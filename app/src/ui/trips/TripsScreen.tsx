@@ -2,8 +2,7 @@ import Route from 'lucide-react-native/icons/route';
 import { useEffect } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import type { ServiceContext } from '../../services/context';
-import { loadTripDay, type Trip } from '../../services/loadTracks';
+import { loadTripPage, type Trip } from '../../services/loadTracks';
 import { DayListScreen } from '../components/DayListScreen';
 import { EmptyState } from '../components/EmptyState';
 import { ListRow } from '../components/ListRow';
@@ -15,26 +14,9 @@ import { formatCount, joinDetails } from '../format/numbers';
 import { TrackThumbnail } from '../map/TrackThumbnail';
 import { useAppNavigation } from '../navigation/routes';
 import { useLocale } from '../state/uiPorts';
-import { useLivePages, type Page } from '../state/useLiveQuery';
+import { useLivePages } from '../state/useLiveQuery';
 
 const MIN_ROW_HEIGHT = 76;
-
-/** A page holds whole days, and enough of them that a scroll does not stop at each one. */
-const MIN_PAGE_TRIP_COUNT = 10;
-
-async function loadTripPage(
-  context: ServiceContext,
-  beforeMs: number | null,
-): Promise<Page<Trip, number>> {
-  const items: Trip[] = [];
-  let nextCursor = beforeMs;
-  do {
-    const day = await loadTripDay(context, nextCursor ?? undefined);
-    items.push(...(day?.trips ?? []));
-    nextCursor = day?.nextBeforeMs ?? null;
-  } while (nextCursor !== null && items.length < MIN_PAGE_TRIP_COUNT);
-  return { items, nextCursor };
-}
 
 function TripRow({ trip: { startMs, endMs, track, state } }: { trip: Trip }) {
   const navigation = useAppNavigation();
