@@ -88,6 +88,10 @@ export const QUEUE_SCENARIOS: Scenario[] = [
     name: 'queue-error',
     expectedError: /no such table/,
     seed: pairInManualMode,
-    steps: [openTab('Queue'), runAction(hidePositionsTable), waitForText('Can’t show the queue')],
+    steps: [
+      openTab('Queue'),
+      runAction(hidePositionsTable),
+      waitForText('Could not load the queue'),
+    ],
   },
 ];

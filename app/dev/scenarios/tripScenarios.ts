@@ -56,7 +56,7 @@ export const TRIP_SCENARIOS: Scenario[] = [
     steps: [
       ...OPEN_TRIPS_STEPS,
       runAction(hidePositionsTable),
-      waitForText('Can’t show your trips'),
+      waitForText('Could not load your trips'),
     ],
   },
   buildTripScenario('trip-pending', [openTodayTrip]),

@@ -49,7 +49,7 @@ export const ISSUES = {
   locationNotAlways: {
     code: 'location_not_always',
     title: 'Location only while using',
-    message: 'Recording may stop when you leave the app.',
+    message: 'Recording may stop in the background.',
     fixAction: 'open_settings',
   },
   recordingFailed: {
@@ -79,7 +79,7 @@ export const ISSUES = {
   tokenUnreadable: {
     code: 'token_unreadable',
     title: 'The saved token can’t be read',
-    message: 'Nothing is lost. If this stays, enter the token again.',
+    message: 'Nothing is lost. If this does not go away, enter the token again.',
     fixAction: 'open_setup',
   },
   tokenRefused: {
@@ -119,7 +119,7 @@ export function buildRouteIssue({ code, message }: RouteProblem): Issue {
   return {
     code,
     title: code === 'server_unreachable' ? 'Can’t reach the server' : 'Server is not taking data',
-    message: `${message} Nothing is lost.`,
+    message: `${message} Nothing\u00a0is\u00a0lost.`,
     fixAction: 'retry',
   };
 }
@@ -129,7 +129,7 @@ export function buildItemsFailedIssue(failedCount: number): Issue {
   return {
     code: 'items_failed',
     title: isSingle ? 'An item could not be sent' : 'Some items could not be sent',
-    message: `${isSingle ? 'It stays' : 'They stay'} on this phone. The Queue shows why.`,
+    message: `${isSingle ? 'It stays' : 'They stay'} on this phone. The\u00a0Queue\u00a0shows\u00a0why.`,
     fixAction: 'retry',
   };
 }

@@ -217,7 +217,7 @@ describe('Trips', () => {
     await recordTrack(app, 2);
     const { pressButton } = await openTrips();
     await hidePositionsTable(app);
-    await screen.findByText('Can’t show your trips');
+    await screen.findByText('Could not load your trips');
     await app.context.database.queryRows('ALTER TABLE hidden_positions RENAME TO positions');
 
     await pressButton('Try again');

@@ -56,7 +56,7 @@ export function PhotoScreen({ route }: StackScreenProps<'Photo'>) {
   const query = useLiveQuery(['photo', id], ({ database }) => findPhoto(database, id));
   const photo = query.data;
   if (photo === undefined || query.isError) {
-    return <QueryFallbackScreen errorTitle="Can’t show this photo" query={query} />;
+    return <QueryFallbackScreen errorTitle="Could not load this photo" query={query} />;
   }
   if (photo === null) {
     return <MissingItemScreen noun="photo" />;

@@ -39,7 +39,7 @@ export function PositionScreen({ navigation, route }: StackScreenProps<'Position
   const query = useLiveQuery(['position', id], ({ database }) => findPosition(database, id));
   const position = query.data;
   if (position === undefined || query.isError) {
-    return <QueryFallbackScreen errorTitle="Can’t show this position" query={query} />;
+    return <QueryFallbackScreen errorTitle="Could not load this position" query={query} />;
   }
   if (position === null) {
     return <MissingItemScreen noun="position" />;

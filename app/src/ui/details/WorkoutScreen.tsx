@@ -48,7 +48,7 @@ export function WorkoutScreen({ route: { params } }: StackScreenProps<'Workout'>
     loadWorkoutDetail(context, params.id),
   );
   if (query.data === undefined || query.isError) {
-    return <QueryFallbackScreen errorTitle="Can’t show this workout" query={query} />;
+    return <QueryFallbackScreen errorTitle="Could not load this workout" query={query} />;
   }
   if (query.data === null) {
     return <MissingItemScreen noun="workout" />;

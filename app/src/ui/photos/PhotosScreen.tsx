@@ -24,7 +24,9 @@ async function loadPhotos({ database }: ServiceContext, limit: number): Promise<
 export function PhotosScreen() {
   const list = useGrowingList(['photos'], loadPhotos);
   if (list.items === undefined || list.isError) {
-    return <QueryFallbackScreen title="Photos" errorTitle="Can’t show your photos" query={list} />;
+    return (
+      <QueryFallbackScreen title="Photos" errorTitle="Could not load your photos" query={list} />
+    );
   }
   return (
     <ListScreen

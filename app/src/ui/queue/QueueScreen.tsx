@@ -18,7 +18,9 @@ import { useEntryRows } from './useEntryRows';
 export function QueueScreen() {
   const query = useLiveQuery(['queue'], loadQueue);
   if (query.data === undefined || query.isError) {
-    return <QueryFallbackScreen title="Queue" errorTitle="Can’t show the queue" query={query} />;
+    return (
+      <QueryFallbackScreen title="Queue" errorTitle="Could not load the queue" query={query} />
+    );
   }
   return <QueueContent {...query.data} />;
 }

@@ -21,7 +21,7 @@ function WaitingList({ kind, loadEntries }: WaitingListProps) {
   const list = useGrowingList(['waitingItems', kind], loadEntries);
   const waitingCount = useMirror(({ status }) => countWaiting(status.counts[kind]));
   if (list.items === undefined || list.isError) {
-    return <QueryFallbackScreen errorTitle={`Can’t show the ${kind}`} query={list} />;
+    return <QueryFallbackScreen errorTitle={`Could not load the ${kind}`} query={list} />;
   }
   return (
     <EntryList

@@ -39,11 +39,11 @@ export function StatusScreen() {
       {workoutsNeedingRouteConsent.length > 0 && (
         <RouteConsentSection workouts={workoutsNeedingRouteConsent} />
       )}
-      <TodayCard />
       <RowGroup>
         <LastSendRow />
         {healthHint && <HealthHintRow hint={healthHint} />}
       </RowGroup>
+      <TodayCard />
       {locationSheet}
     </Screen>
   );

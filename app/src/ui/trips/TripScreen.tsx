@@ -75,7 +75,7 @@ export function TripScreen({ route: { params: range } }: StackScreenProps<'Trip'
   if (trip === undefined || positions.items === undefined || query.isError || positions.isError) {
     return (
       <QueryFallbackScreen
-        errorTitle="Can’t show this trip"
+        errorTitle="Could not load this trip"
         query={query.isError ? query : positions}
       />
     );

@@ -49,7 +49,7 @@ export function TripsScreen() {
   });
 
   if (trips === undefined || isError) {
-    return <QueryFallbackScreen errorTitle="Can’t show your trips" query={pages} />;
+    return <QueryFallbackScreen errorTitle="Could not load your trips" query={pages} />;
   }
   return (
     <DayListScreen
