@@ -1,11 +1,8 @@
-import { REQUEST_TIMEOUT_MS } from '../src/index.ts';
+import { REQUEST_TIMEOUT_MS, TOLERATED_CONNECTION_TEST_STATUSES } from '../src/index.ts';
 import type { Rule } from './contractRules.ts';
 import type { Payload } from './sampleRequests.ts';
 
 const HTML_DOCUMENT_PATTERN = /^\s*(<!--.*?-->\s*)*<(!doctype html|html|head|body)\b/is;
-
-/** The app takes these answers to a zero-length body as "reachable, token accepted". */
-const TOLERATED_CONNECTION_TEST_STATUSES = [400, 411, 415, 422];
 
 export type Target = { serverUrl: string; token: string };
 export type RuleResult = { outcome: 'PASS' } | { outcome: 'WARN' | 'FAIL'; message: string };

@@ -8,6 +8,12 @@ export const ROUTE_PATHS = {
   photos: '/photos',
 } as const;
 
+/**
+ * A server that does not implement the connection test answers its zero-length body with one of
+ * these. The app treats them as "reachable, token accepted".
+ */
+export const TOLERATED_CONNECTION_TEST_STATUSES = [400, 411, 415, 422];
+
 const MIN_TIME_MS = Date.parse('0001-01-01T00:00:00Z');
 const MAX_TIME_MS = Date.parse('9999-12-31T23:59:59.999Z');
 

@@ -1,10 +1,9 @@
 import {
   type Coordinates,
   METRES_PER_LATITUDE_DEGREE,
+  RADIANS_PER_DEGREE,
   unwrapLongitude,
 } from '../../src/domain/geo';
-
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Vienna. Generated tracks and the fake phone start here. */
 export const ORIGIN: Coordinates = { lat: 48.2012, lon: 16.3691 };

@@ -7,7 +7,7 @@ export function createSystemClock(): Clock {
       const timer = setTimeout(callback, delayMs);
       return () => clearTimeout(timer);
     },
-    // React Native's setImmediate is a microtask, which gives input and rendering no turn.
+    // React Native's setImmediate is a microtask, so it does not yield to input and rendering.
     yieldToEventLoop: () => new Promise((resolve) => setTimeout(resolve, 0)),
   };
 }

@@ -1,3 +1,5 @@
+import { TOLERATED_CONNECTION_TEST_STATUSES } from '@trip-recorder/contract';
+
 import {
   describeRequestResult,
   isClientErrorStatus,
@@ -26,9 +28,6 @@ export type RequestTraits = {
   /** False once the cycle has spent its requests on isolating rejected positions. */
   canIsolateRejection: boolean;
 };
-
-/** A server that does not implement the empty connection test answers it with one of these. */
-const EMPTY_BODY_REFUSAL_STATUSES = [400, 411, 415, 422];
 
 function classifyClientError(status: number, request: RequestTraits): Outcome {
   const isBatch = request.itemCount > 1;
@@ -70,7 +69,7 @@ export function classifyResult(result: RequestResult, request: RequestTraits): O
 }
 
 export function classifyTestResult(result: RequestResult): 'passed' | 'token_refused' | 'failed' {
-  if (result.kind === 'response' && EMPTY_BODY_REFUSAL_STATUSES.includes(result.status)) {
+  if (result.kind === 'response' && TOLERATED_CONNECTION_TEST_STATUSES.includes(result.status)) {
     return 'passed';
   }
   const request = { itemCount: 0, isCompressed: false, canIsolateRejection: false };

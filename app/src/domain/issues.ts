@@ -16,6 +16,20 @@ export type IssueCode =
   | 'items_failed'
   | 'storage_low';
 
+/** The Issues that a request raises. A later request can clear them. */
+export const REQUEST_ISSUE_CODES: IssueCode[] = [
+  'token_refused',
+  'server_unreachable',
+  'server_error',
+];
+
+/** The Issues that block or delay sending. */
+export const SERVER_ISSUE_CODES: IssueCode[] = [
+  ...REQUEST_ISSUE_CODES,
+  'no_server',
+  'token_unreadable',
+];
+
 /** `request_location` exists because the system settings list no permission never asked for. */
 export type FixAction = 'open_settings' | 'open_setup' | 'retry' | 'request_location';
 
@@ -85,7 +99,7 @@ export const ISSUES = {
   tokenRefused: {
     code: 'token_refused',
     title: 'Server refused the token',
-    message: 'Nothing is lost while you fix it.',
+    message: 'Enter the current one. Nothing is lost.',
     fixAction: 'open_setup',
   },
   healthDenied: {
@@ -104,7 +118,7 @@ export const ISSUES = {
     code: 'storage_low',
     title: 'Storage is almost full',
     message:
-      'Less than 200\u00a0MB is free, so new photos can’t be added. What is waiting is safe.',
+      'Less than 200\u00a0MB is free. Free some space to add photos. What is waiting is safe.',
     fixAction: 'retry',
   },
   writeFailed: {

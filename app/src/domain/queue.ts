@@ -1,4 +1,5 @@
 import type { ValidFix } from './fix';
+import type { Coordinates } from './geo';
 
 /** In sending order. Each kind has one table, one route and one backoff. */
 export const ITEM_KINDS = ['positions', 'workouts', 'photos'] as const;
@@ -45,4 +46,8 @@ export function countAllWaiting(counts: QueueCounts): number {
 
 export function countAllInState(counts: QueueCounts, state: ItemState): number {
   return ITEM_KINDS.reduce((total, kind) => total + counts[kind][state], 0);
+}
+
+export function getPhotoCoordinates({ lat, lon }: PhotoMetadata): Coordinates | null {
+  return lat === null || lon === null ? null : { lat, lon };
 }

@@ -103,7 +103,7 @@ export function isGzipAdvertised(result: RequestResult): boolean {
 }
 
 /** Other software may now serve the origin, and fail to parse gzip instead of answering 415. */
-export function isGzipInDoubt(result: RequestResult): boolean {
+export function isPossibleGzipFailure(result: RequestResult): boolean {
   const isParseFailure = result.kind === 'response' && [400, 422, 500].includes(result.status);
   return isParseFailure && !isGzipAdvertised(result);
 }

@@ -1,7 +1,7 @@
 import { isTripGap } from '@trip-recorder/contract';
 import simplify from 'simplify-js';
 
-import { calculateDistanceM, type TrackPoint, unwrapLongitude } from './geo';
+import { calculateDistanceM, RADIANS_PER_DEGREE, type TrackPoint, unwrapLongitude } from './geo';
 import { SECOND_MS } from './time';
 
 /** A slower step between two positions includes a stop and does not count as moving time. */
@@ -26,7 +26,7 @@ export function simplifyLine(points: TrackPoint[]): TrackPoint[] {
   if (origin === undefined) {
     return [];
   }
-  const longitudeScale = Math.cos((origin.lat * Math.PI) / 180);
+  const longitudeScale = Math.cos(origin.lat * RADIANS_PER_DEGREE);
   const projected = points.map((point) => ({
     x: (unwrapLongitude(point.lon, origin.lon) - origin.lon) * longitudeScale,
     y: point.lat - origin.lat,

@@ -91,7 +91,7 @@ export function selectPublicRoute(route: TrackPoint[], zones: Zone[]): TrackPoin
 }
 
 /** Sparse heart rate counts as missing: it can be the watch's resting samples of that period. */
-export function isIncomplete(workout: Workout): boolean {
+export function isWorkoutIncomplete(workout: Workout): boolean {
   const expectedSampleCount = (workout.endMs - workout.startMs) / MAX_WORKOUT_SAMPLE_INTERVAL_MS;
   return (
     workout.routeAvailability !== 'read' || workout.heartRateSampleCount <= expectedSampleCount
@@ -106,7 +106,7 @@ export function hasNewTotal(workout: Workout, source: SourceWorkout): boolean {
 }
 
 /** True when `source` has something that the stored `workout` lacks. */
-export function canGainData(workout: Workout, source: SourceWorkout): boolean {
+export function hasNewData(workout: Workout, source: SourceWorkout): boolean {
   return (
     source.heartRate.length > workout.heartRateSampleCount ||
     decideRouteAvailability(source, workout.routeAvailability) !== workout.routeAvailability ||

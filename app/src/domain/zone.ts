@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { calculateDistanceM, type Coordinates, METRES_PER_LATITUDE_DEGREE } from './geo';
+import type { ItemKind } from './queue';
 import { createWholeNumberSchema } from './wholeNumberInput';
 
 export const ZONE_RADIUS_LIMITS_M = { min: 100, max: 2000 };
@@ -12,7 +13,7 @@ export type Circle = Coordinates & { radiusM: number };
 export type Zone = Circle & { id: string; name: string };
 
 /** The waiting items that have a coordinate inside a zone. */
-export type ZoneImpact = { positions: number; workouts: number; photos: number };
+export type ZoneImpact = Record<ItemKind, number>;
 
 export const zoneInputSchema = z.object({
   name: z

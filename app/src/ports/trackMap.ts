@@ -1,6 +1,5 @@
 import type { Coordinates, TrackPoint } from '../domain/geo';
-
-export type MapCircle = Coordinates & { radiusM: number };
+import type { Circle } from '../domain/zone';
 
 /** The map fills its parent and fits all segments, circles and the marker. */
 export type TrackMapProps = {
@@ -9,7 +8,7 @@ export type TrackMapProps = {
   /** The current location or a selected position. */
   marker?: Coordinates | null;
   /** Private zones. */
-  circles?: MapCircle[];
+  circles?: Circle[];
   colors: { track: string; circle: string; outline: string };
   isDark: boolean;
   /** Allows panning and zooming. */

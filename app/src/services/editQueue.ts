@@ -1,21 +1,21 @@
 import { ITEM_KINDS, type ItemKind } from '../domain/queue';
 import { ALL_TIME, type TimeRange } from '../domain/time';
-import { deleteKey } from '../storage/deduplicationRepository';
+import { deleteDeduplicationKey } from '../storage/deduplicationRepository';
 import { findPhoto } from '../storage/photoRepository';
 import { deleteWaitingPositions, resetFailedPositions } from '../storage/positionRepository';
 import { deleteWaitingItem, resetFailedItems } from '../storage/queueRepository';
 import { sendIfDue } from './autoSend';
 import { runLoggingErrors, type ServiceContext } from './context';
-import { deleteOrphanedPhotoFiles } from './purgeSentItems';
+import { deleteOrphanedPhotoFiles } from './deleteOrphanedPhotoFiles';
 
-/** Deletes the key too, so that the photo can be picked again. A workout's key stays. */
+/** Deletes the deduplication key too, unlike for a workout, so the photo can be picked again. */
 async function deletePhoto(context: ServiceContext, id: string): Promise<boolean> {
   const isDeleted = await context.database.runTransaction(async (transaction) => {
     const photo = await findPhoto(transaction, id);
     if (photo === null || !(await deleteWaitingItem(transaction, 'photos', id))) {
       return false;
     }
-    await deleteKey(transaction, 'photos', photo.assetKey);
+    await deleteDeduplicationKey(transaction, 'photos', photo.assetKey);
     return true;
   });
   await runLoggingErrors(context, 'deleteOrphanedPhotoFiles', () =>

@@ -1,14 +1,14 @@
 import { isWorkoutImportEnabled, type Settings } from '../domain/settings';
 import { DAY_MS, MINUTE_MS } from '../domain/time';
 import {
-  canGainData,
+  hasNewData,
   hasNewTotal,
-  isIncomplete,
+  isWorkoutIncomplete,
   type SourceWorkout,
   type Workout,
 } from '../domain/workout';
 import type { SqlExecutor } from '../storage/database';
-import { hasKey, insertKey } from '../storage/deduplicationRepository';
+import { hasDeduplicationKey, insertDeduplicationKey } from '../storage/deduplicationRepository';
 import { requeueItem } from '../storage/queueRepository';
 import { readSettings, updateSettings } from '../storage/settingsRepository';
 import { findWorkout, listWorkouts, saveWorkout } from '../storage/workoutRepository';
@@ -25,7 +25,7 @@ function waitForHealthStore<Result>(context: ServiceContext, read: Promise<Resul
   return waitWithTimeout(context, read, HEALTH_READ_TIMEOUT_MS);
 }
 
-/** Starts over when the look-back reaches further back than the anchor covers. */
+/** Discards the anchor when the look-back starts before the period that the anchor covers. */
 function getReadCursor(settings: Settings, nowMs: number): ReadCursor {
   const { workoutAnchor, workoutSinceMs, workoutLookbackDays } = settings;
   const lookbackStartMs = nowMs - workoutLookbackDays * DAY_MS;
@@ -65,7 +65,7 @@ async function readUnseenWorkouts(
 ): Promise<{ workouts: SourceWorkout[]; isComplete: boolean }> {
   const workouts: SourceWorkout[] = [];
   const isComplete = await runForEachWorkout(context, new Set(sourceIds), async (sourceId) => {
-    if (!(await hasKey(context.database, 'workouts', sourceId))) {
+    if (!(await hasDeduplicationKey(context.database, 'workouts', sourceId))) {
       const workout = await waitForHealthStore(context, context.health.readWorkout(sourceId));
       if (workout !== null) {
         workouts.push(workout);
@@ -81,7 +81,7 @@ async function queueWorkout(
   source: SourceWorkout,
 ): Promise<void> {
   const id = generateId(context);
-  await insertKey(transaction, 'workouts', source.sourceId);
+  await insertDeduplicationKey(transaction, 'workouts', source.sourceId);
   await saveWorkout(transaction, id, source, context.clock.getNowMs());
   const workout = { id, heartRateSampleCount: 0, routeAvailability: 'missing' } as const;
   await saveMissingSamples(context.clock, transaction, workout, source);
@@ -118,15 +118,15 @@ async function importNewWorkouts(context: ServiceContext, cursor: ReadCursor): P
   return areAllReadable;
 }
 
-async function refreshWorkout(context: ServiceContext, listed: Workout): Promise<void> {
+async function refreshWorkout(context: ServiceContext, listedWorkout: Workout): Promise<void> {
   const { clock, database, health } = context;
-  const source = await waitForHealthStore(context, health.readWorkout(listed.sourceId));
-  if (source === null || !canGainData(listed, source)) {
+  const source = await waitForHealthStore(context, health.readWorkout(listedWorkout.sourceId));
+  if (source === null || !hasNewData(listedWorkout, source)) {
     return;
   }
   await database.runTransaction(async (transaction) => {
     // The user can delete the workout or pause during the read.
-    const workout = await findWorkout(transaction, listed.id);
+    const workout = await findWorkout(transaction, listedWorkout.id);
     if (workout === null || !isWorkoutImportEnabled(await readSettings(transaction))) {
       return;
     }
@@ -153,7 +153,7 @@ export async function importWorkouts(context: ServiceContext): Promise<void> {
     if (access !== 'granted' && access !== 'requested') {
       return;
     }
-    const incompleteWorkouts = (await listWorkouts(database)).filter(isIncomplete);
+    const incompleteWorkouts = (await listWorkouts(database)).filter(isWorkoutIncomplete);
     const cursor = getReadCursor(settings, clock.getNowMs());
     const areAllReadable = await importNewWorkouts(context, cursor);
     await runForEachWorkout(context, incompleteWorkouts, (workout) =>

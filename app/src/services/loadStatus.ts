@@ -5,7 +5,7 @@ import type { HealthAccess } from '../domain/permissions';
 import { isWorkoutImportEnabled } from '../domain/settings';
 import type { Workout } from '../domain/workout';
 import { findZoneAt, type Zone } from '../domain/zone';
-import { hasAnyKey } from '../storage/deduplicationRepository';
+import { hasAnyDeduplicationKey } from '../storage/deduplicationRepository';
 import { readQueueCounts } from '../storage/queueRepository';
 import { readRecordingState } from '../storage/recordingStateRepository';
 import { readRouteStates } from '../storage/routeStateRepository';
@@ -77,7 +77,7 @@ async function loadHealthHint(
   if (lastHealthRead === 'failed') {
     return 'read_failed';
   }
-  return (await hasAnyKey(database, 'workouts')) ? null : 'no_workouts';
+  return (await hasAnyDeduplicationKey(database, 'workouts')) ? null : 'no_workouts';
 }
 
 export async function loadStatus(context: ServiceContext): Promise<Status> {

@@ -44,7 +44,7 @@ export function loadTodayTrack({ clock, database }: ServiceContext): Promise<Tra
   });
 }
 
-async function getTripState(database: SqlExecutor, range: TimeRange): Promise<ItemState> {
+async function readTripState(database: SqlExecutor, range: TimeRange): Promise<ItemState> {
   for (const state of ['sending', 'failed', 'pending'] as const) {
     if (await hasPositionInState(database, state, range)) {
       return state;
@@ -57,7 +57,7 @@ async function getTripState(database: SqlExecutor, range: TimeRange): Promise<It
 export async function loadTrip({ database }: ServiceContext, range: TimeRange): Promise<Trip> {
   const { startMs, endMs } = range;
   const track = await loadTrack(database, { startMs, endMs, isWaitingOnly: true });
-  return { startMs, endMs, track, state: await getTripState(database, range) };
+  return { startMs, endMs, track, state: await readTripState(database, range) };
 }
 
 /** The first page, with `cursor` null, is only the newest day, so that the list appears at once. */

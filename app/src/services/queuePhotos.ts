@@ -1,13 +1,13 @@
 import { isStorageLow } from '../domain/deriveIssues';
 import { readPhotoMetadata } from '../domain/photoMetadata';
-import type { PhotoMetadata } from '../domain/queue';
+import { getPhotoCoordinates, type PhotoMetadata } from '../domain/queue';
 import { findZoneAt, type Zone } from '../domain/zone';
 import type { PickedPhoto } from '../ports/photoSource';
-import { hasKey, insertKey } from '../storage/deduplicationRepository';
+import { hasDeduplicationKey, insertDeduplicationKey } from '../storage/deduplicationRepository';
 import { insertPhoto } from '../storage/photoRepository';
 import { listZones } from '../storage/zoneRepository';
 import { generateId, notifyChange, runLoggingErrors, type ServiceContext } from './context';
-import { deleteOrphanedPhotoFiles } from './purgeSentItems';
+import { deleteOrphanedPhotoFiles } from './deleteOrphanedPhotoFiles';
 
 const COPY_OPTIONS = { maxEdgePx: 1280, jpegQuality: 0.7 };
 
@@ -17,8 +17,8 @@ type PhotoOutcome = 'added' | 'duplicate' | 'unreadable' | 'storageLow';
 export type PickReport = Record<PhotoOutcome, number>;
 
 function removePrivateCoordinates(metadata: PhotoMetadata, zones: Zone[]): PhotoMetadata {
-  const { lat, lon } = metadata;
-  const isPrivate = lat !== null && lon !== null && findZoneAt({ lat, lon }, zones) !== null;
+  const coordinates = getPhotoCoordinates(metadata);
+  const isPrivate = coordinates !== null && findZoneAt(coordinates, zones) !== null;
   return isPrivate ? { ...metadata, lat: null, lon: null } : metadata;
 }
 
@@ -26,7 +26,7 @@ async function queuePhoto(context: ServiceContext, picked: PickedPhoto): Promise
   const { clock, database, photoFiles, photoSource } = context;
   const original = await photoSource.readOriginal(picked);
   const assetKey = picked.assetId ?? (await photoSource.hashOriginal(original));
-  if (await hasKey(database, 'photos', assetKey)) {
+  if (await hasDeduplicationKey(database, 'photos', assetKey)) {
     return 'duplicate';
   }
   if (isStorageLow(await photoFiles.getFreeByteCount())) {
@@ -39,7 +39,7 @@ async function queuePhoto(context: ServiceContext, picked: PickedPhoto): Promise
   await database.runTransaction(async (transaction) => {
     const publicMetadata = removePrivateCoordinates(metadata, await listZones(transaction));
     const photo = { ...publicMetadata, ...copy, assetKey, fileName };
-    await insertKey(transaction, 'photos', assetKey);
+    await insertDeduplicationKey(transaction, 'photos', assetKey);
     await insertPhoto(transaction, id, photo, clock.getNowMs());
   });
   return 'added';

@@ -7,7 +7,7 @@ import type { ServiceContext } from './context';
 import { savePublicRoute } from './saveWorkoutSamples';
 
 /** Saves the user's answer, unless the workout was deleted or got its route in the meantime. */
-function saveAnswer(
+function saveConsentResult(
   { clock, database }: ServiceContext,
   workoutId: string,
   route: TrackPoint[] | null,
@@ -28,11 +28,13 @@ function saveAnswer(
 export async function addWorkoutRoute(context: ServiceContext, workout: Workout): Promise<boolean> {
   const route = await context.health.requestRoute(workout.sourceId);
   // Queueing a claimed workout again would let the user delete it before its request has started.
-  await context.mutexes.requestStart.runExclusive(() => saveAnswer(context, workout.id, route));
+  await context.mutexes.requestStart.runExclusive(() =>
+    saveConsentResult(context, workout.id, route),
+  );
   void sendIfDue(context);
   return route !== null;
 }
 
 export function dismissRouteConsent(context: ServiceContext, workoutId: string): Promise<void> {
-  return saveAnswer(context, workoutId, null);
+  return saveConsentResult(context, workoutId, null);
 }

@@ -62,7 +62,7 @@ async function sendAllRoutes(
 
   let canContinue = true;
   for (const kind of ITEM_KINDS) {
-    // Reading after the positions keeps a slow health store from holding them back.
+    // Reading after the positions keeps a slow health store from delaying them.
     if (kind === 'workouts') {
       await importWorkouts(context);
     }

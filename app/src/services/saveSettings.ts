@@ -7,8 +7,8 @@ import { resetFailedItems } from '../storage/queueRepository';
 import { readSettings, updateSettings } from '../storage/settingsRepository';
 import { importAndSend, importAndSendIfDue } from './autoSend';
 import type { ServiceContext } from './context';
-import { clearServerProblems } from './sendNow';
 import { excludeForeignHeaders } from './serverConfig';
+import { clearServerProblems } from './serverState';
 import { syncLocationUpdates } from './syncLocationUpdates';
 
 export async function saveMode(context: ServiceContext, mode: Mode): Promise<void> {

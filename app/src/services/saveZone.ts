@@ -78,7 +78,7 @@ export async function countZoneImpact(
 /**
  * Adds a zone, or replaces the one with `input.id`, and removes the coordinates inside it from
  * every item that can still be sent. That includes items in flight, whose request may fail, and
- * sent workouts, which go again when their heart rate arrives late.
+ * sent workouts, which are sent again when their heart rate arrives late.
  */
 export function saveZone(
   context: ServiceContext,

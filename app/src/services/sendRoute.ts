@@ -71,7 +71,7 @@ function startNextRequest(
   });
 }
 
-/** Sends the pending items of one kind. Resolves to whether the cycle goes on to other routes. */
+/** Sends the pending items of one kind. Resolves to false when the whole cycle must end. */
 export async function sendRoute(
   context: ServiceContext,
   cycle: Cycle,

@@ -28,7 +28,7 @@ export async function getNextAttempt(context: ServiceContext): Promise<NextAttem
   }
 
   const counts = await readQueueCounts(database);
-  // Outside a cycle, items in `sending` are left over from a failed write and must go again.
+  // Outside a cycle, items in `sending` remain from a failed write and must be sent again.
   if (countAllInState(counts, 'sending') > 0) {
     return { kind: 'scheduled', dueAtMs: clock.getNowMs() };
   }

@@ -1,11 +1,6 @@
 import { buildRouteProblem, type Outcome } from '../domain/classifyResult';
 import type { ItemKind } from '../domain/queue';
-import {
-  getRetryAfterMs,
-  isGzipAdvertised,
-  isGzipInDoubt,
-  type RequestResult,
-} from '../domain/requestResult';
+import { getRetryAfterMs } from '../domain/requestResult';
 import { backOffRoute, CLEAR_ROUTE_STATE, type RouteState } from '../domain/schedule';
 import type { Settings } from '../domain/settings';
 import type { SqlExecutor } from '../storage/database';
@@ -15,6 +10,7 @@ import { appendSendLogEntry } from '../storage/sendLogRepository';
 import { readSettings, updateSettings } from '../storage/settingsRepository';
 import type { ServiceContext } from './context';
 import type { CompletedRequest } from './postToRoute';
+import { updateGzipSupport } from './serverState';
 
 export type SettledRequest = CompletedRequest & {
   kind: ItemKind;
@@ -42,25 +38,13 @@ function decideSettlement(request: SettledRequest, isCurrent: boolean, nowMs: nu
   };
 }
 
-export async function learnGzipSupport(
-  transaction: SqlExecutor,
-  settings: Settings,
-  result: RequestResult,
-): Promise<void> {
-  if (settings.gzipSupport === 'unknown' && isGzipAdvertised(result)) {
-    await updateSettings(transaction, { gzipSupport: 'advertised' });
-  } else if (settings.gzipSupport === 'advertised' && isGzipInDoubt(result)) {
-    await updateSettings(transaction, { gzipSupport: 'unknown' });
-  }
-}
-
 async function saveServerState(
   transaction: SqlExecutor,
   settings: Settings,
   { kind, outcome, result }: SettledRequest,
   nowMs: number,
 ): Promise<void> {
-  await learnGzipSupport(transaction, settings, result);
+  await updateGzipSupport(transaction, settings, result);
   if (outcome === 'confirmed') {
     await updateSettings(transaction, { lastSendAtMs: nowMs });
   } else if (outcome === 'token_refused') {

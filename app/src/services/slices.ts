@@ -1,6 +1,6 @@
 import type { Clock } from '../ports/clock';
 
-/** The number of points that are processed without giving the screen a turn. */
+/** The number of points that are processed between two yields to the event loop. */
 export const SLICE_LENGTH = 2000;
 
 export async function forEachSlice<Item>(

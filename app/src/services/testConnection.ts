@@ -11,7 +11,7 @@ import { readSettings, updateSettings } from '../storage/settingsRepository';
 import type { ServiceContext } from './context';
 import { type CompletedRequest, postToRoute } from './postToRoute';
 import { excludeForeignHeaders, readSavedServer } from './serverConfig';
-import { learnGzipSupport } from './settleRequest';
+import { updateGzipSupport } from './serverState';
 
 export type RouteTest = {
   kind: ItemKind;
@@ -21,7 +21,7 @@ export type RouteTest = {
   message: string;
 };
 
-function describeTest({ result, logFields }: CompletedRequest): RouteTest {
+function buildRouteTest({ result, logFields }: CompletedRequest): RouteTest {
   const verdict = classifyTestResult(result);
   const message =
     verdict === 'passed'
@@ -53,7 +53,7 @@ async function saveTestResults(
       ...(verdict === 'passed' ? expediteRoute(route, nowMs) : route),
       problem: verdict === 'failed' ? buildRouteProblem(result) : null,
     });
-    await learnGzipSupport(transaction, settings, result);
+    await updateGzipSupport(transaction, settings, result);
   }
   const verdicts = requests.map(({ result }) => classifyTestResult(result));
   if (verdicts.some((verdict) => verdict !== 'failed')) {
@@ -80,7 +80,7 @@ export async function testConnection(
 
   await database.runTransaction(async (transaction) => {
     for (const request of requests) {
-      const { verdict, message } = describeTest(request);
+      const { verdict, message } = buildRouteTest(request);
       const outcome = verdict === 'passed' ? 'test_passed' : 'test_failed';
       await appendSendLogEntry(transaction, {
         ...request.logFields,
@@ -94,5 +94,5 @@ export async function testConnection(
       await saveTestResults(transaction, settings, requests, clock.getNowMs());
     }
   });
-  return requests.map(describeTest);
+  return requests.map(buildRouteTest);
 }

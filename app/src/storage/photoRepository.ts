@@ -1,7 +1,7 @@
 import type { Coordinates } from '../domain/geo';
 import type { Photo, QueueFields } from '../domain/queue';
 import { queryFirstRow, type SqlExecutor } from './database';
-import { ID_IN_LIST, QUEUE_COLUMNS } from './queueRepository';
+import { ID_IN_LIST, IS_WAITING, QUEUE_COLUMNS } from './queueRepository';
 
 const SELECT_PHOTOS = `SELECT ${QUEUE_COLUMNS}, asset_key AS assetKey, taken_at_ms AS takenAtMs,
   lat, lon, file_name AS fileName, width_px AS widthPx, height_px AS heightPx,
@@ -41,7 +41,7 @@ export function findPhoto(database: SqlExecutor, id: string): Promise<Photo | nu
 
 /** Most recently picked first. */
 export function listWaitingPhotos(database: SqlExecutor, limit: number): Promise<Photo[]> {
-  return database.queryRows(`${SELECT_PHOTOS} WHERE state <> 'sent' ${NEWEST_FIRST} LIMIT ?`, [
+  return database.queryRows(`${SELECT_PHOTOS} WHERE ${IS_WAITING} ${NEWEST_FIRST} LIMIT ?`, [
     limit,
   ]);
 }
@@ -62,7 +62,7 @@ export function listWaitingPhotoCoordinates(
   database: SqlExecutor,
 ): Promise<(Coordinates & { id: string })[]> {
   return database.queryRows(
-    "SELECT id, lat, lon FROM photos WHERE state <> 'sent' AND lat IS NOT NULL",
+    `SELECT id, lat, lon FROM photos WHERE ${IS_WAITING} AND lat IS NOT NULL`,
   );
 }
 

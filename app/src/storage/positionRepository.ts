@@ -5,14 +5,11 @@ import type { Coordinates, TrackPoint } from '../domain/geo';
 import type { ItemState, Position } from '../domain/queue';
 import type { TimeRange } from '../domain/time';
 import { queryFirstRow, type SqlExecutor } from './database';
-import { ID_IN_LIST, IS_DELETABLE, QUEUE_COLUMNS } from './queueRepository';
+import { ID_IN_LIST, IS_DELETABLE, IS_WAITING, QUEUE_COLUMNS } from './queueRepository';
 
 const POINT_COLUMNS = 'recorded_at_ms AS timeMs, lat, lon';
 const POSITION_COLUMNS = `${QUEUE_COLUMNS}, ${POINT_COLUMNS},
   accuracy_m AS accuracyM, altitude_m AS altitudeM, speed_mps AS speedMps`;
-
-/** Must match the condition of the partial index `positions_waiting`. */
-const IS_WAITING = "state <> 'sent'";
 
 /** Pages are keyed by the unique (time, lat, lon), so a page costs the same at any depth. */
 const POINT_KEY = '(recorded_at_ms, lat, lon)';

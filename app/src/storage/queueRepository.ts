@@ -7,6 +7,9 @@ export const QUEUE_COLUMNS = 'id, state, attempt_count AS attemptCount, last_err
 /** Binds a list of ids as one JSON parameter. */
 export const ID_IN_LIST = 'id IN (SELECT value FROM json_each(?))';
 
+/** Must match the condition of the partial index `positions_waiting`. */
+export const IS_WAITING = "state <> 'sent'";
+
 /** An item in `sending` may already be on the server, so the user cannot delete it. */
 export const IS_DELETABLE = "state IN ('pending', 'failed')";
 

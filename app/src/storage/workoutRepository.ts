@@ -9,7 +9,7 @@ import {
   type WorkoutSamples,
 } from '../domain/workout';
 import { queryFirstRow, type SqlExecutor } from './database';
-import { QUEUE_COLUMNS } from './queueRepository';
+import { IS_WAITING, QUEUE_COLUMNS } from './queueRepository';
 
 const SELECT_WORKOUTS = `SELECT ${QUEUE_COLUMNS}, source_id AS sourceId,
   activity_type AS activityType, start_ms AS startMs, end_ms AS endMs, distance_m AS distanceM,
@@ -51,7 +51,7 @@ export function findWorkout(database: SqlExecutor, id: string): Promise<Workout 
 /** Newest first, without samples. */
 export function listWaitingWorkouts(database: SqlExecutor, limit: number): Promise<Workout[]> {
   return database.queryRows(
-    `${SELECT_WORKOUTS} WHERE state <> 'sent' ORDER BY start_ms DESC LIMIT ?`,
+    `${SELECT_WORKOUTS} WHERE ${IS_WAITING} ORDER BY start_ms DESC LIMIT ?`,
     [limit],
   );
 }

@@ -6,12 +6,10 @@ import { savePreferences } from '../../src/services/saveSettings';
 import { saveZone } from '../../src/services/saveZone';
 import { sendNow } from '../../src/services/sendNow';
 import { handleBackgroundTask, handleForeground } from '../../src/services/triggers';
-import { buildWorkout, NOW_MS, ORIGIN } from '../support/builders';
+import { buildWorkout, DEFAULT_PREFERENCES, NOW_MS, ORIGIN } from '../support/builders';
 import { createTestApp, type TestApp } from '../support/createTestApp';
 import { readCounts, readIssueCodes, readRows } from '../support/queueState';
 import { waitUntil } from '../support/waitUntil';
-
-const PREFERENCES = { distanceThresholdM: 50, isWorkoutSyncEnabled: true, workoutLookbackDays: 30 };
 
 const getSentBodies = (app: TestApp) => app.server.getRequests('/workouts').map(({ body }) => body);
 
@@ -51,7 +49,7 @@ describe('reading', () => {
     app.device.health.addWorkouts(...buildWorkoutsAged(50, 1));
     await app.open();
 
-    await savePreferences(app.context, { ...PREFERENCES, workoutLookbackDays: 60 });
+    await savePreferences(app.context, { ...DEFAULT_PREFERENCES, workoutLookbackDays: 60 });
     await waitForIdle(app);
 
     expect(await readSourceIds(app)).toEqual(['1 days old', '50 days old']);
@@ -67,7 +65,7 @@ describe('reading', () => {
 
   test('does not happen with sync off', async () => {
     const app = await createTestApp();
-    await savePreferences(app.context, { ...PREFERENCES, isWorkoutSyncEnabled: false });
+    await savePreferences(app.context, { ...DEFAULT_PREFERENCES, isWorkoutSyncEnabled: false });
 
     await addWorkout(app);
 
@@ -124,7 +122,7 @@ describe('a failed read', () => {
     expect(await readSourceIds(app)).toEqual(['2 days old', '1 days old']);
   });
 
-  test('that never ends does not hold back later positions', async () => {
+  test('that never ends does not block later positions', async () => {
     const app = await createTestApp();
     app.device.health.readGate.close();
     void handleForeground(app.context);
@@ -140,7 +138,7 @@ describe('a failed read', () => {
 
 describe('deduplication', () => {
   async function readAgainFromStart(app: TestApp) {
-    await savePreferences(app.context, { ...PREFERENCES, workoutLookbackDays: 365 });
+    await savePreferences(app.context, { ...DEFAULT_PREFERENCES, workoutLookbackDays: 365 });
     await waitForIdle(app);
   }
 
@@ -177,7 +175,9 @@ describe('late samples', () => {
     await sendNow(app.context);
 
     const [first, second] = getSentBodies(app);
-    expect([second.id, first[series].length, second[series].length]).toEqual([first.id, 0, 12]);
+    expect(first[series]).toEqual([]);
+    expect(second.id).toBe(first.id);
+    expect(second[series]).toHaveLength(12);
   });
 
   test('replace a single resting heart-rate sample', async () => {

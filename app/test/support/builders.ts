@@ -10,6 +10,12 @@ export { ORIGIN };
 /** The fake clock's time when a test starts. */
 export const NOW_MS = DEFAULT_START_TIME_MS;
 
+export const DEFAULT_PREFERENCES = {
+  distanceThresholdM: 50,
+  isWorkoutSyncEnabled: true,
+  workoutLookbackDays: 30,
+};
+
 /** An accurate fix, `distanceFromOriginM` north of `ORIGIN`. */
 export function buildFix({
   distanceFromOriginM = 0,

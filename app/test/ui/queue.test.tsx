@@ -6,7 +6,7 @@ import { DAY_MS, HOUR_MS } from '../../src/domain/time';
 import { sendNow } from '../../src/services/sendNow';
 import { NOW_MS } from '../support/builders';
 import { createTestApp, type TestApp } from '../support/createTestApp';
-import { findFirstRow, PENDING_ROW, recordQueries, swipeRow } from '../support/queueRows';
+import { findFirstRow, PENDING_ROW, swipeRow } from '../support/queueRows';
 import { readCounts } from '../support/queueState';
 import { renderApp } from '../support/renderApp';
 
@@ -42,11 +42,12 @@ async function startHangingSend(): Promise<void> {
 describe('Queue', () => {
   test('lists a five-hour workout without reading its samples', async () => {
     await addWorkout(app, { durationMinutes: 300, sampleCount: 18_000 });
-    const statements = recordQueries(app.context);
+    const queryRows = jest.spyOn(app.context.database, 'queryRows');
 
     await openQueue();
 
     expect(await screen.findByRole('button', { name: /5\sh$/ })).toBeOnTheScreen();
+    const statements = queryRows.mock.calls.map(([sql]) => sql);
     expect(statements).toContainEqual(expect.stringContaining('FROM workouts'));
     expect(statements).not.toContainEqual(expect.stringContaining('workout_samples'));
   });
@@ -143,7 +144,7 @@ describe('Queue', () => {
     expect(await findFirstRow(/nothing at this address \(404\)/)).toBeOnTheScreen();
   });
 
-  test('"Retry failed" returns only its own group to pending', async () => {
+  test('"Retry" returns only its own group to pending', async () => {
     await recordTrack(app, 2);
     await addPhotos(app, 1);
     await failPendingItems();

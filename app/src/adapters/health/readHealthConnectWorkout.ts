@@ -5,11 +5,12 @@ import {
   type RecordResult,
 } from 'react-native-health-connect';
 
+import { HOUR_MS } from '../../domain/time';
 import type { SourceWorkout } from '../../domain/workout';
 import { convertHealthConnectWorkout, type ExerciseSession } from './convertHealthConnectWorkout';
 
 // A time filter matches a record by its start, and one heart-rate record holds many samples.
-const HEART_RATE_LEAD_MS = 60 * 60 * 1000;
+const HEART_RATE_LEAD_MS = HOUR_MS;
 
 // The error code is the same as for a failed service, so only the message identifies this case.
 const RECORD_NOT_FOUND_MESSAGE = 'No records';

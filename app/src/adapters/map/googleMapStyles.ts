@@ -1,6 +1,6 @@
 import type { MapStyleElement } from 'react-native-maps';
 
-const HIDDEN_CLUTTER: MapStyleElement[] = [
+const HIDDEN_FEATURE_STYLES: MapStyleElement[] = [
   { featureType: 'poi', elementType: 'labels', stylers: [{ visibility: 'off' }] },
   { featureType: 'transit', stylers: [{ visibility: 'off' }] },
   { featureType: 'road', elementType: 'labels.icon', stylers: [{ visibility: 'off' }] },
@@ -8,7 +8,7 @@ const HIDDEN_CLUTTER: MapStyleElement[] = [
 
 /** Google Maps has no muted map type. Apple Maps ignores these styles. */
 export const GOOGLE_MAP_STYLES: Record<'light' | 'dark', MapStyleElement[]> = {
-  light: [{ stylers: [{ saturation: -55 }, { lightness: 10 }] }, ...HIDDEN_CLUTTER],
+  light: [{ stylers: [{ saturation: -55 }, { lightness: 10 }] }, ...HIDDEN_FEATURE_STYLES],
   dark: [
     { elementType: 'geometry', stylers: [{ color: '#171D1A' }] },
     { elementType: 'labels.text.fill', stylers: [{ color: '#9BA8A1' }] },
@@ -16,6 +16,6 @@ export const GOOGLE_MAP_STYLES: Record<'light' | 'dark', MapStyleElement[]> = {
     { featureType: 'poi.park', elementType: 'geometry', stylers: [{ color: '#18281F' }] },
     { featureType: 'road', elementType: 'geometry', stylers: [{ color: '#2C3531' }] },
     { featureType: 'water', elementType: 'geometry', stylers: [{ color: '#10202B' }] },
-    ...HIDDEN_CLUTTER,
+    ...HIDDEN_FEATURE_STYLES,
   ],
 };

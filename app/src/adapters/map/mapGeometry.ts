@@ -1,7 +1,13 @@
 import type { LatLng, Region } from 'react-native-maps';
 
-import { METRES_PER_LATITUDE_DEGREE, unwrapLongitude, type Coordinates } from '../../domain/geo';
-import type { MapCircle, TrackMapProps } from '../../ports/trackMap';
+import {
+  type Coordinates,
+  METRES_PER_LATITUDE_DEGREE,
+  RADIANS_PER_DEGREE,
+  unwrapLongitude,
+} from '../../domain/geo';
+import type { Circle } from '../../domain/zone';
+import type { TrackMapProps } from '../../ports/trackMap';
 
 const PADDING_FACTOR = 1.4;
 const MIN_SPAN_DEGREES = 400 / METRES_PER_LATITUDE_DEGREE;
@@ -14,9 +20,9 @@ export function convertToLatLng({ lat, lon }: Coordinates): LatLng {
   return { latitude: lat, longitude: lon };
 }
 
-function listCircleCorners({ lat, lon, radiusM }: MapCircle): Coordinates[] {
+function listCircleCorners({ lat, lon, radiusM }: Circle): Coordinates[] {
   const latOffset = radiusM / METRES_PER_LATITUDE_DEGREE;
-  const lonOffset = latOffset / Math.cos((lat * Math.PI) / 180);
+  const lonOffset = latOffset / Math.cos(lat * RADIANS_PER_DEGREE);
   return [
     { lat: lat - latOffset, lon: lon - lonOffset },
     { lat: lat + latOffset, lon: lon + lonOffset },
@@ -57,7 +63,7 @@ export function calculateFittedRegion({
   };
 }
 
-/** Cuts a segment where it crosses ±180°, so that no line is drawn the long way round the world. */
+/** Cuts a segment where it crosses ±180°, so that no line is drawn across the whole map. */
 export function splitAtAntimeridian(segment: Coordinates[]): Coordinates[][] {
   let line: Coordinates[] = [];
   const lines = [line];

@@ -56,7 +56,7 @@ export function Sheet({ isVisible, ...panelProps }: SheetProps) {
 
 /**
  * For a sheet that an outside event opens; render it after the navigator. iOS refuses a `Modal`
- * while another one or a system picker is open, and the refused one then swallows every touch.
+ * while another one or a system picker is open, and the refused one then intercepts every touch.
  */
 export function RootSheet({ isVisible, ...panelProps }: SheetProps) {
   if (Platform.OS !== 'ios') {

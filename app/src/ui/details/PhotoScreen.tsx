@@ -1,17 +1,17 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { StyleSheet, View } from 'react-native';
 
-import type { Photo } from '../../domain/queue';
+import { getPhotoCoordinates, type Photo } from '../../domain/queue';
 import { findPhoto } from '../../storage/photoRepository';
 import { Card } from '../components/Card';
 import { ListRow } from '../components/ListRow';
 import { QueryFallbackScreen } from '../components/QueryFallbackScreen';
 import { formatCoordinates } from '../format/distances';
+import { formatPhotoTime } from '../format/items';
 import { formatBytes, joinDetails, NO_BREAK_SPACE } from '../format/numbers';
 import { ThemedMap } from '../map/ThemedMap';
 import type { StackScreenProps } from '../navigation/routes';
 import { PhotoImage } from '../photos/PhotoImage';
-import { formatPhotoTime, getPhotoCoordinates } from '../queue/queueEntry';
 import { useNowMs } from '../state/appState';
 import { useLocale } from '../state/uiPorts';
 import { useLiveQuery } from '../state/useLiveQuery';
@@ -23,7 +23,7 @@ import { MissingItemScreen } from './MissingItemScreen';
 /** A taller picture is cropped, so that the rest of the screen stays discoverable. */
 const MIN_ASPECT_RATIO = 3 / 4;
 
-function PlaceCard({ photo }: { photo: Photo }) {
+function PhotoLocationCard({ photo }: { photo: Photo }) {
   const locale = useLocale();
   const coordinates = getPhotoCoordinates(photo);
   if (coordinates === null) {
@@ -75,7 +75,7 @@ export function PhotoScreen({ route }: StackScreenProps<'Photo'>) {
       <View accessible role="img" aria-label="The copy of the photo">
         <PhotoImage photo={photo} style={[styles.picture, { aspectRatio }]} />
       </View>
-      <PlaceCard photo={photo} />
+      <PhotoLocationCard photo={photo} />
     </ItemDetailScreen>
   );
 }

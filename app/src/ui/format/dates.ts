@@ -18,9 +18,9 @@ export function formatClockTime(
   locale: LocalePreferences,
   precision: TimePrecision = 'minute',
 ): string {
-  const tail = precision === 'second' ? 'mm:ss' : 'mm';
+  const minuteTokens = precision === 'second' ? 'mm:ss' : 'mm';
   return dayjs(timeMs).format(
-    locale.uses24HourClock ? `HH:${tail}` : `h:${tail}${NO_BREAK_SPACE}A`,
+    locale.uses24HourClock ? `HH:${minuteTokens}` : `h:${minuteTokens}${NO_BREAK_SPACE}A`,
   );
 }
 

@@ -1,6 +1,11 @@
 import simplify from 'simplify-js';
 
-import { METRES_PER_LATITUDE_DEGREE, unwrapLongitude, type Coordinates } from '../../domain/geo';
+import {
+  type Coordinates,
+  METRES_PER_LATITUDE_DEGREE,
+  RADIANS_PER_DEGREE,
+  unwrapLongitude,
+} from '../../domain/geo';
 
 export type Point = { x: number; y: number };
 
@@ -9,7 +14,6 @@ export type Size = { width: number; height: number };
 /** `center` is in world units; `scale` is pixels per world unit. */
 export type Viewport = Size & { center: Point; scale: number };
 
-const RADIANS_PER_DEGREE = Math.PI / 180;
 /** Mercator diverges at the poles. */
 const MAX_LATITUDE = 89;
 /** Keeps a single point or a short track from filling the map. */

@@ -5,12 +5,12 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import type { ItemState, Photo } from '../../domain/queue';
+import { getPhotoCoordinates, type ItemState, type Photo } from '../../domain/queue';
 import { Icon, type IconGlyph } from '../components/Icon';
 import { ITEM_STATE_APPEARANCES } from '../components/StateBadge';
 import { Text } from '../components/Text';
+import { formatPhotoTime } from '../format/items';
 import { useAppNavigation } from '../navigation/routes';
-import { formatPhotoTime, getPhotoCoordinates } from '../queue/queueEntry';
 import { useNowMs } from '../state/appState';
 import { useLocale } from '../state/uiPorts';
 import { FLOATING_SHADOW, LIGHT_THEME, PRESSED_OPACITY, radius, spacing } from '../theme/tokens';

@@ -5,17 +5,17 @@ import { pickAndQueuePhotos } from '../../services/queuePhotos';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
 import { ProgressBar } from '../components/ProgressBar';
-import { showToast } from '../components/Toast';
 import { useRuntime } from '../state/appState';
-import { useLocale, useUiPorts } from '../state/uiPorts';
+import { useLocale } from '../state/uiPorts';
 import { useAction } from '../state/useAction';
+import { useResultToast } from '../state/useResultToast';
 import { spacing } from '../theme/tokens';
 import { describePickReport } from './describePickReport';
 
 /** Turns into a progress bar while the picked photos are prepared. */
 export function PickPhotosButton() {
   const locale = useLocale();
-  const { playHaptic } = useUiPorts();
+  const showResultToast = useResultToast();
   const { runAction, isRunning } = useAction();
   const progress = useRuntime((state) => state.photoProgress);
 
@@ -23,8 +23,7 @@ export function PickPhotosButton() {
     runAction('Could not open your photos', async (context) => {
       const toast = describePickReport(await pickAndQueuePhotos(context), locale);
       if (toast !== null) {
-        playHaptic(toast.kind === 'info' ? 'selection' : toast.kind);
-        showToast(toast);
+        showResultToast(toast);
       }
     });
   }

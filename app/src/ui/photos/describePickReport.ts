@@ -1,14 +1,14 @@
 import type { LocalePreferences } from '../../ports/uiPorts';
 import type { PickReport } from '../../services/queuePhotos';
 import type { ToastContent } from '../components/Toast';
-import { formatCount } from '../format/numbers';
+import { formatItemCount } from '../format/items';
 
 /** Returns null when the user cancelled the picker. */
 export function describePickReport(
   { added, duplicate, unreadable, storageLow }: PickReport,
   locale: LocalePreferences,
 ): ToastContent | null {
-  const formatPhotos = (count: number) => formatCount(count, 'photo', locale);
+  const formatPhotos = (count: number) => formatItemCount('photos', count, locale);
   const [title, ...details] = [
     added > 0 && `${formatPhotos(added)} added`,
     storageLow > 0 && `${formatPhotos(storageLow)} left out: storage is almost full`,

@@ -26,7 +26,7 @@ export function EntryRow({ entry, ...swipeProps }: EntryRowProps) {
   const isDeletable = state !== 'sending';
   return (
     <SwipeToDelete {...swipeProps} isEnabled={isDeletable}>
-      {(isUncovered) => (
+      {(isActionRevealed) => (
         <ListRow
           title={title}
           subtitle={failureReason ?? subtitle}
@@ -34,7 +34,9 @@ export function EntryRow({ entry, ...swipeProps }: EntryRowProps) {
           leading={<EntryIcon entry={entry} />}
           trailing={<StateBadge state={state} />}
           // The release that ends a swipe can also arrive as a press.
-          onPress={() => !isUncovered && navigation.navigate(DETAIL_ROUTES[entry.kind], { id })}
+          onPress={() =>
+            !isActionRevealed && navigation.navigate(DETAIL_ROUTES[entry.kind], { id })
+          }
           accessibilityActions={isDeletable ? DELETE_ACTIONS : []}
           onAccessibilityAction={swipeProps.onDelete}
         />

@@ -9,17 +9,17 @@ import { RowGroup } from '../components/Card';
 import { ListRow } from '../components/ListRow';
 import { Section } from '../components/Section';
 import { Text } from '../components/Text';
-import { formatItemCount } from '../format/items';
+import { formatItemCount, ITEM_TITLES } from '../format/items';
 import { formatNumber } from '../format/numbers';
 import { useAppNavigation } from '../navigation/routes';
 import { useLocale } from '../state/uiPorts';
 import { spacing } from '../theme/tokens';
 import { useRetry } from './useRetry';
 
-const GROUPS = {
-  positions: { title: 'Positions', listRoute: 'Trips' },
-  workouts: { title: 'Workouts', listRoute: 'WaitingWorkouts' },
-  photos: { title: 'Photos', listRoute: 'WaitingPhotos' },
+const LIST_ROUTES = {
+  positions: 'Trips',
+  workouts: 'WaitingWorkouts',
+  photos: 'WaitingPhotos',
 } as const;
 
 type QueueGroupProps = {
@@ -33,12 +33,11 @@ export function QueueGroup({ kind, counts, rows, action }: QueueGroupProps) {
   const navigation = useAppNavigation();
   const locale = useLocale();
   const runRetry = useRetry();
-  const { title, listRoute } = GROUPS[kind];
   const waitingCount = countWaiting(counts);
   const hasHiddenItems = waitingCount > rows.length;
   const hasTrips = kind === 'positions' && rows.length > 0;
   return (
-    <Section title={title} count={waitingCount} action={action}>
+    <Section title={ITEM_TITLES[kind]} count={waitingCount} action={action}>
       <RowGroup>
         {rows}
         {rows.length === 0 && (
@@ -53,7 +52,7 @@ export function QueueGroup({ kind, counts, rows, action }: QueueGroupProps) {
             }
             titleTone="accent"
             hasChevron
-            onPress={() => navigation.navigate(listRoute)}
+            onPress={() => navigation.navigate(LIST_ROUTES[kind])}
           />
         )}
         {counts.failed > 0 && (
@@ -62,7 +61,7 @@ export function QueueGroup({ kind, counts, rows, action }: QueueGroupProps) {
               {formatItemCount(kind, counts.failed, locale)} failed
             </Text>
             <Button
-              label="Retry failed"
+              label="Retry"
               accessibilityLabel={`Retry failed ${kind}`}
               icon={RotateCw}
               variant="tinted"

@@ -7,7 +7,7 @@ import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { QueryFallbackScreen } from '../components/QueryFallbackScreen';
 import { Screen } from '../components/Screen';
-import { formatCount } from '../format/numbers';
+import { formatItemCount } from '../format/items';
 import { useLocale } from '../state/uiPorts';
 import { useLiveQuery } from '../state/useLiveQuery';
 import { deletePositionRange } from './deletePositionRange';
@@ -36,7 +36,7 @@ function QueueContent({ counts, positions, workouts, photos }: QueuePage) {
       title: 'Clear all positions?',
       message:
         'They will not be sent to your server, and this can’t be undone. Workouts and photos stay.',
-      confirmLabel: `Delete ${formatCount(deletableCount, 'position', locale)}`,
+      confirmLabel: `Delete ${formatItemCount('positions', deletableCount, locale)}`,
       runDeletion: (context) => deletePositionRange(context, ALL_TIME, locale),
     });
   }

@@ -18,8 +18,8 @@ type SwipeToDeleteProps = {
   isEnabled: boolean;
   onOpen: () => void;
   onDelete: () => void;
-  /** `isUncovered` is true from the start of a swipe until the row has closed again. */
-  children: (isUncovered: boolean) => ReactNode;
+  /** `isActionRevealed` is true from the start of a swipe until the row has closed again. */
+  children: (isActionRevealed: boolean) => ReactNode;
 };
 
 export function SwipeToDelete({
@@ -31,10 +31,10 @@ export function SwipeToDelete({
 }: SwipeToDeleteProps) {
   const { colors } = useTheme();
   const swipeableRef = useRef<SwipeableMethods>(null);
-  // The button exists only while it is uncovered, so that assistive technology never reaches it
+  // The button exists only while it is revealed, so that assistive technology never reaches it
   // behind a closed row.
-  const [isUncovered, setIsUncovered] = useState(false);
-  const mustClose = isUncovered && !(canStayOpen && isEnabled);
+  const [isActionRevealed, setIsActionRevealed] = useState(false);
+  const mustClose = isActionRevealed && !(canStayOpen && isEnabled);
   useEffect(() => {
     if (mustClose) {
       swipeableRef.current?.close();
@@ -42,7 +42,7 @@ export function SwipeToDelete({
   }, [mustClose]);
 
   function handleDragStart(): void {
-    setIsUncovered(true);
+    setIsActionRevealed(true);
     onOpen();
   }
 
@@ -52,10 +52,10 @@ export function SwipeToDelete({
       enabled={isEnabled}
       overshootRight={false}
       onSwipeableOpenStartDrag={handleDragStart}
-      onSwipeableClose={() => setIsUncovered(false)}
+      onSwipeableClose={() => setIsActionRevealed(false)}
       renderRightActions={() => (
         <View style={[styles.action, { backgroundColor: colors.danger }]}>
-          {isUncovered && (
+          {isActionRevealed && (
             <Pressable
               role="button"
               onPress={onDelete}
@@ -70,7 +70,7 @@ export function SwipeToDelete({
         </View>
       )}
     >
-      {children(isUncovered)}
+      {children(isActionRevealed)}
     </ReanimatedSwipeable>
   );
 }

@@ -3,10 +3,10 @@ import type { LocalePreferences } from '../../ports/uiPorts';
 import type { ServiceContext } from '../../services/context';
 import { deletePositions } from '../../services/editQueue';
 import { hasPositionInState } from '../../storage/positionRepository';
-import { formatCount } from '../format/numbers';
+import { formatItemCount } from '../format/items';
 import type { DeletionResult } from './useDeletionSheet';
 
-/** The result is incomplete when positions of `range` escaped deletion by being sent. */
+/** `isComplete` is false when nothing was deleted, or positions of `range` are in `sending`. */
 export async function deletePositionRange(
   context: ServiceContext,
   range: TimeRange,
@@ -26,7 +26,7 @@ export async function deletePositionRange(
   }
   return {
     isComplete: !isSending,
-    title: `${formatCount(deletedCount, 'position', locale)} deleted`,
+    title: `${formatItemCount('positions', deletedCount, locale)} deleted`,
     message: isSending ? 'Others were already being sent and could not be deleted.' : undefined,
   };
 }

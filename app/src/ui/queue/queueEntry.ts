@@ -1,8 +1,7 @@
-import type { Coordinates } from '../../domain/geo';
-import type { ItemKind, Photo, Position } from '../../domain/queue';
+import { getPhotoCoordinates, type Photo, type Position } from '../../domain/queue';
 import type { Workout } from '../../domain/workout';
 import type { LocalePreferences } from '../../ports/uiPorts';
-import { formatActivityType } from '../format/items';
+import { formatActivityType, formatPhotoTime } from '../format/items';
 import { formatDayAndTime } from '../format/dates';
 import { formatAccuracy, formatCoordinates, formatDistance } from '../format/distances';
 import { formatDuration } from '../format/durations';
@@ -13,20 +12,6 @@ export type QueueEntry =
   | { kind: 'positions'; item: Position }
   | { kind: 'workouts'; item: Workout }
   | { kind: 'photos'; item: Photo };
-
-export const ITEM_NOUNS: Record<ItemKind, string> = {
-  positions: 'position',
-  workouts: 'workout',
-  photos: 'photo',
-};
-
-export function getPhotoCoordinates({ lat, lon }: Photo): Coordinates | null {
-  return lat === null || lon === null ? null : { lat, lon };
-}
-
-export function formatPhotoTime(photo: Photo, nowMs: number, locale: LocalePreferences): string {
-  return photo.takenAtMs === null ? 'No date' : formatDayAndTime(photo.takenAtMs, nowMs, locale);
-}
 
 export function describeEntry(
   { kind, item }: QueueEntry,

@@ -3,9 +3,8 @@ import { useState, type ReactNode } from 'react';
 
 import type { ServiceContext } from '../../services/context';
 import { ConfirmSheet } from '../components/ConfirmSheet';
-import { showToast } from '../components/Toast';
-import { useUiPorts } from '../state/uiPorts';
 import { useAction } from '../state/useAction';
+import { useResultToast } from '../state/useResultToast';
 
 export type DeletionResult = { isComplete: boolean; title: string; message?: string };
 
@@ -21,7 +20,7 @@ type DeletionRequest = {
 /** Confirms a deletion, runs it and reports the result. `onDeleted` follows only a complete one. */
 export function useDeletionSheet(onDeleted?: () => void) {
   const { runAction } = useAction();
-  const { playHaptic } = useUiPorts();
+  const showResultToast = useResultToast();
   // The request outlives `isVisible`, so that the sheet keeps its content while it fades out.
   const [request, setRequest] = useState<DeletionRequest | null>(null);
   const [isVisible, setIsVisible] = useState(false);
@@ -38,9 +37,7 @@ export function useDeletionSheet(onDeleted?: () => void) {
     setIsVisible(false);
     runAction('Could not delete', async (context) => {
       const { isComplete, title, message } = await runDeletion(context);
-      const kind = isComplete ? 'success' : 'warning';
-      playHaptic(kind);
-      showToast({ kind, title, message });
+      showResultToast({ kind: isComplete ? 'success' : 'warning', title, message });
       if (isComplete) {
         onDeleted?.();
       }

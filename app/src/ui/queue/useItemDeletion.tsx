@@ -3,12 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import type { ItemKind } from '../../domain/queue';
 import { deleteItem } from '../../services/editQueue';
 import { ListRow } from '../components/ListRow';
+import { ITEM_NOUNS } from '../format/items';
 import { useNowMs } from '../state/appState';
 import { useLocale } from '../state/uiPorts';
 import { radius } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import { EntryIcon } from './EntryIcon';
-import { describeEntry, ITEM_NOUNS, type QueueEntry } from './queueEntry';
+import { describeEntry, type QueueEntry } from './queueEntry';
 import { useDeletionSheet } from './useDeletionSheet';
 
 const DELETION_TEXTS: Record<ItemKind, { warning: string; result: string }> = {

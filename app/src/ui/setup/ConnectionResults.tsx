@@ -2,23 +2,18 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { ITEM_KINDS, type ItemKind } from '../../domain/queue';
+import { ITEM_KINDS } from '../../domain/queue';
 import type { RouteTest } from '../../services/testConnection';
 import { MessageBox } from '../components/form/FieldMessage';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { formatLatency } from '../format/durations';
+import { ITEM_TITLES } from '../format/items';
 import { joinDetails } from '../format/numbers';
 import { useLocale } from '../state/uiPorts';
 import { spacing } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import type { ConnectionTest } from './useConnectionTest';
-
-const ROUTE_LABELS: Record<ItemKind, string> = {
-  positions: 'Positions',
-  workouts: 'Workouts',
-  photos: 'Photos',
-};
 
 /** The cause that every route failed with, so that it is said once. */
 function findCommonFailure(results: RouteTest[]): string | undefined {
@@ -40,7 +35,7 @@ export function ConnectionResults({ test }: { test: ConnectionTest }) {
       {ITEM_KINDS.map((kind) => (
         <RouteRow
           key={kind}
-          label={ROUTE_LABELS[kind]}
+          label={ITEM_TITLES[kind]}
           result={results.find((result) => result.kind === kind)}
           showsCause={commonFailure === undefined}
         />
@@ -71,7 +66,12 @@ function RouteRow({ label, result, showsCause }: RouteRowProps) {
           )}
         </View>
         <Text style={styles.label}>{label}</Text>
-        <Text variant="detail" color={hasFailed ? 'danger' : 'neutral'} isTabular>
+        <Text
+          variant="detail"
+          color={hasFailed ? 'danger' : 'neutral'}
+          isTabular
+          style={styles.result}
+        >
           {hasFailed ? 'Failed' : (latency ?? 'Testing…')}
         </Text>
       </View>
@@ -92,5 +92,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.small },
   icon: { width: ICON_SIZE },
   label: { flexGrow: 1 },
+  result: { marginLeft: 'auto' },
   cause: { paddingLeft: ICON_SIZE + spacing.small },
 });

@@ -14,9 +14,9 @@ import { useUiPorts } from '../state/uiPorts';
 import { useAction } from '../state/useAction';
 import type { Tone } from '../theme/tokens';
 import {
-  BASIC_STATES,
+  COMMON_PERMISSION_STATES,
   getLocationState,
-  HEALTH_STATES,
+  HEALTH_PERMISSION_STATES,
   type PermissionState,
 } from './permissionStates';
 
@@ -46,7 +46,7 @@ export function PermissionsSection({ onAllowLocation }: { onAllowLocation: () =>
           title="Health"
           icon={HeartPulse}
           tone="workout"
-          state={HEALTH_STATES[healthAccess]}
+          state={HEALTH_PERMISSION_STATES[healthAccess]}
           onRequest={() => runAction('Could not ask for health access', requestHealthAccess)}
           onOpenSettings={() => runAction(SETTINGS_FAILURE, ({ health }) => health.openSettings())}
         />
@@ -54,7 +54,7 @@ export function PermissionsSection({ onAllowLocation }: { onAllowLocation: () =>
           title="Photos"
           icon={Images}
           tone="photo"
-          state={BASIC_STATES[photoAccess]}
+          state={COMMON_PERMISSION_STATES[photoAccess]}
           onRequest={() => runAction('Could not ask for photo access', requestPhotoAccess)}
           onOpenSettings={() => runAction(SETTINGS_FAILURE, openAppSettings)}
         />

@@ -11,16 +11,16 @@ export type PermissionState = {
 const ALLOW_BUTTON = { label: 'Allow', action: 'request' } as const;
 const SETTINGS_BUTTON = { label: 'Settings', action: 'open_settings' } as const;
 
-export const BASIC_STATES: Record<PhotoAccess, PermissionState> = {
+export const COMMON_PERMISSION_STATES: Record<PhotoAccess, PermissionState> = {
   undetermined: { text: 'Not asked yet', button: ALLOW_BUTTON },
   denied: { text: 'Not allowed', tone: 'danger', button: SETTINGS_BUTTON },
   granted: { text: 'Allowed', isGranted: true },
 };
 
-export const HEALTH_STATES: Record<HealthAccess, PermissionState> = {
-  ...BASIC_STATES,
+export const HEALTH_PERMISSION_STATES: Record<HealthAccess, PermissionState> = {
+  ...COMMON_PERMISSION_STATES,
   requested: {
-    text: 'Your choice shows only in Health',
+    text: 'See the Health app',
     button: { label: 'Review', action: 'open_settings' },
   },
   unavailable: { text: 'Not available on this phone' },
@@ -31,7 +31,7 @@ export function getLocationState(access: LocationAccess): PermissionState {
     return { text: 'Off for this phone', tone: 'danger', button: SETTINGS_BUTTON };
   }
   if (access.permission === 'undetermined' || access.permission === 'denied') {
-    return BASIC_STATES[access.permission];
+    return COMMON_PERMISSION_STATES[access.permission];
   }
   if (!access.isPrecise) {
     return { text: 'Only approximate', tone: 'danger', button: SETTINGS_BUTTON };

@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 
-import type { IssueCode } from '../../domain/issues';
+import { REQUEST_ISSUE_CODES, SERVER_ISSUE_CODES } from '../../domain/issues';
 import type { Preferences } from '../../domain/settings';
 import { preferencesInputSchema, type ServerConfig } from '../../domain/setupInput';
 import type { ServiceContext } from '../../services/context';
@@ -17,10 +17,6 @@ import { convertPreferencesToValues, EMPTY_SERVER_VALUES, type StoredServer } fr
 import { useConnectionTest } from './useConnectionTest';
 import { useHttpWarning } from './useHttpWarning';
 import { useServerForm } from './useServerForm';
-
-/** Saving the server again clears these, even when its fields are unchanged. */
-const RETRIED_ISSUE_CODES: IssueCode[] = ['token_refused', 'server_unreachable', 'server_error'];
-const SERVER_ISSUE_CODES: IssueCode[] = [...RETRIED_ISSUE_CODES, 'no_server', 'token_unreadable'];
 
 type SetupChanges = { server?: ServerConfig; preferences?: Preferences };
 
@@ -69,10 +65,11 @@ export function useSetupForm(storedServer: StoredServer) {
   }
 
   async function submitSave(): Promise<void> {
+    // Saving the server again clears a request Issue, even when its fields are unchanged.
     const includesServer =
       serverForm.hasChanges ||
       !preferencesForm.hasChanges ||
-      issues.some(({ code }) => RETRIED_ISSUE_CODES.includes(code));
+      issues.some(({ code }) => REQUEST_ISSUE_CODES.includes(code));
     const server = includesServer ? await serverForm.validateForm() : null;
     const preferences = preferencesForm.hasChanges ? await preferencesForm.validateForm() : null;
     const error = server?.firstError ?? preferences?.firstError;

@@ -1,14 +1,13 @@
 import { useState } from 'react';
 
 import type { ServiceContext } from '../../services/context';
-import { showToast } from '../components/Toast';
 import { useServiceContext } from './appState';
-import { useUiPorts } from './uiPorts';
+import { useResultToast } from './useResultToast';
 
 /** Runs what the user asked for, and makes sure that a failure is both logged and shown. */
 export function useAction() {
   const context = useServiceContext();
-  const { playHaptic } = useUiPorts();
+  const showResultToast = useResultToast();
   const [runningCount, setRunningCount] = useState(0);
 
   /** `failureTitle` is in the user's words, such as "Could not change the mode". */
@@ -21,8 +20,7 @@ export function useAction() {
     (async () => action(context))()
       .catch((error: unknown) => {
         context.logError(failureTitle, error);
-        playHaptic('error');
-        showToast({ kind: 'error', title: failureTitle, message: 'Please try again.' });
+        showResultToast({ kind: 'error', title: failureTitle, message: 'Please try again.' });
       })
       .finally(() => setRunningCount((count) => count - 1));
   }

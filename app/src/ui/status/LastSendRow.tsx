@@ -3,7 +3,7 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 
-import type { IssueCode } from '../../domain/issues';
+import { SERVER_ISSUE_CODES } from '../../domain/issues';
 import type { Status } from '../../services/loadStatus';
 import { IconTile, type IconGlyph } from '../components/Icon';
 import { ListRow } from '../components/ListRow';
@@ -15,20 +15,12 @@ import { useLocale } from '../state/uiPorts';
 import type { Tone } from '../theme/tokens';
 import { formatSendProgress } from './formatSendProgress';
 
-const SEND_BLOCKING_CODES: IssueCode[] = [
-  'no_server',
-  'token_refused',
-  'token_unreadable',
-  'server_unreachable',
-  'server_error',
-];
-
 /** The check mark appears only while nothing is known to block the next send. */
 function getAppearance({ settings, isOnline, issues }: Status): { glyph: IconGlyph; tone: Tone } {
   if (settings.serverUrl === null || !isOnline) {
     return { glyph: CloudOff, tone: 'neutral' };
   }
-  if (issues.some(({ code }) => SEND_BLOCKING_CODES.includes(code))) {
+  if (issues.some(({ code }) => SERVER_ISSUE_CODES.includes(code))) {
     return { glyph: CloudAlert, tone: 'warning' };
   }
   return settings.lastSendAtMs === null

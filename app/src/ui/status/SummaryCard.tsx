@@ -8,7 +8,6 @@ import Zap from 'lucide-react-native/icons/zap';
 import { StyleSheet, View } from 'react-native';
 
 import type { Mode } from '../../domain/settings';
-import { buildSummary, type Summary } from '../../domain/summary';
 import { saveMode } from '../../services/saveSettings';
 import { Card } from '../components/Card';
 import { Icon, type IconGlyph } from '../components/Icon';
@@ -16,12 +15,13 @@ import { SegmentedControl, type SegmentOption } from '../components/SegmentedCon
 import { Text } from '../components/Text';
 import { formatRelativeTime } from '../format/dates';
 import { formatAccuracy } from '../format/distances';
-import { formatNumber, joinDetails, NO_BREAK_SPACE } from '../format/numbers';
+import { joinDetails, NO_BREAK_SPACE } from '../format/numbers';
 import { useNowMs, useStatus } from '../state/appState';
 import { useLocale, useUiPorts } from '../state/uiPorts';
 import { useAction } from '../state/useAction';
 import { radius, spacing, type Tone } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
+import { buildSummary, type Summary } from './buildSummary';
 import { SendNowButton } from './SendNowButton';
 
 const MODE_OPTIONS: SegmentOption<Mode>[] = [
@@ -41,7 +41,7 @@ export function SummaryCard() {
   const locale = useLocale();
   const { playHaptic } = useUiPorts();
   const { runAction } = useAction();
-  const summary = buildSummary(status, (count) => formatNumber(count, locale));
+  const summary = buildSummary(status, locale);
   const { mode } = status.settings;
 
   function changeMode(nextMode: Mode): void {
@@ -51,7 +51,7 @@ export function SummaryCard() {
 
   return (
     <Card>
-      <View style={styles.summary}>
+      <View style={[styles.summary, mode === 'manual' && styles.twoLines]}>
         <RecordingIndicator state={summary.state} />
         <Text color="neutral" style={styles.text}>
           <Text variant="section" color={summary.state === 'not_recording' ? 'danger' : 'text'}>
@@ -114,6 +114,8 @@ function LastPositionLine({ isRecording }: { isRecording: boolean }) {
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', gap: spacing.small },
+  // Keeps "Send now" in position while the counts fall.
+  twoLines: { minHeight: 46 },
   text: { flex: 1 },
   indicator: {
     width: 24,

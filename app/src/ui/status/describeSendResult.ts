@@ -1,10 +1,10 @@
 import { ITEM_KINDS } from '../../domain/queue';
-import { describeItemCounts } from '../../domain/summary';
 import type { LocalePreferences } from '../../ports/uiPorts';
 import type { RetryResult } from '../../services/retryIssue';
 import type { CycleReport } from '../../services/runSendCycle';
 import type { RouteTest } from '../../services/testConnection';
 import type { ToastContent } from '../components/Toast';
+import { formatItemCounts } from '../format/items';
 import { formatCount, formatNumber } from '../format/numbers';
 
 export type ReportedResult = Exclude<RetryResult, { kind: 'rechecked' }>;
@@ -21,7 +21,7 @@ function describeCycle(report: CycleReport, locale: LocalePreferences): ToastCon
   // Without an error, the pending items are those recorded while the cycle ran.
   const unsentCount = report.lastError === null ? 0 : report.failedCount + report.pendingCount;
   if (unsentCount === 0) {
-    const sentItems = describeItemCounts(report.sentCounts, (count) => formatNumber(count, locale));
+    const sentItems = formatItemCounts(report.sentCounts, locale);
     return sentCount === 0
       ? { kind: 'info', title: 'Nothing to send' }
       : { kind: 'success', title: `Sent ${sentItems}` };

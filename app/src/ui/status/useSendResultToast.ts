@@ -1,14 +1,10 @@
-import { showToast } from '../components/Toast';
-import { useLocale, useUiPorts } from '../state/uiPorts';
+import { useLocale } from '../state/uiPorts';
+import { useResultToast } from '../state/useResultToast';
 import { describeSendResult, type ReportedResult } from './describeSendResult';
 
 /** Returns a function that reports the result of "Send now" or "Try again". */
 export function useSendResultToast(): (result: ReportedResult) => void {
-  const { playHaptic } = useUiPorts();
+  const showResultToast = useResultToast();
   const locale = useLocale();
-  return (result) => {
-    const toast = describeSendResult(result, locale);
-    playHaptic(toast.kind === 'info' ? 'selection' : toast.kind);
-    showToast(toast);
-  };
+  return (result) => showResultToast(describeSendResult(result, locale));
 }

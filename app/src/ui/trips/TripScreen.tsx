@@ -15,7 +15,7 @@ import { DeliveryNotice } from '../details/DeliveryNotice';
 import { DetailHeader } from '../details/DetailHeader';
 import { MissingItemScreen } from '../details/MissingItemScreen';
 import { formatDay, formatTimeRange } from '../format/dates';
-import { formatCount } from '../format/numbers';
+import { formatItemCount } from '../format/items';
 import { ThemedMap } from '../map/ThemedMap';
 import { TrackFigures } from '../map/TrackFigures';
 import type { StackScreenProps } from '../navigation/routes';
@@ -88,7 +88,7 @@ export function TripScreen({ route: { params: range } }: StackScreenProps<'Trip'
     openDeletionSheet({
       title: 'Delete this trip?',
       message: 'Its positions will not be sent to your server. This can’t be undone.',
-      confirmLabel: `Delete ${formatCount(positionCount, 'position', locale)}`,
+      confirmLabel: `Delete ${formatItemCount('positions', positionCount, locale)}`,
       runDeletion: (context) => deletePositionRange(context, range, locale),
     });
   }

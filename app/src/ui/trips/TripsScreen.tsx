@@ -10,7 +10,8 @@ import { QueryFallbackScreen } from '../components/QueryFallbackScreen';
 import { StateBadge } from '../components/StateBadge';
 import { formatTimeRange } from '../format/dates';
 import { formatDistance } from '../format/distances';
-import { formatCount, joinDetails } from '../format/numbers';
+import { formatItemCount } from '../format/items';
+import { joinDetails } from '../format/numbers';
 import { TrackThumbnail } from '../map/TrackThumbnail';
 import { useAppNavigation } from '../navigation/routes';
 import { useLocale } from '../state/uiPorts';
@@ -26,7 +27,7 @@ function TripRow({ trip: { startMs, endMs, track, state } }: { trip: Trip }) {
       title={formatTimeRange(startMs, endMs, locale)}
       subtitle={joinDetails([
         formatDistance(track.distanceM, locale),
-        formatCount(track.pointCount, 'position', locale),
+        formatItemCount('positions', track.pointCount, locale),
       ])}
       leading={<TrackThumbnail points={track.segments[0] ?? []} />}
       trailing={<StateBadge state={state} />}

@@ -7,15 +7,15 @@ import { ITEM_KINDS } from '../../domain/queue';
 import type { ZoneImpact } from '../../domain/zone';
 import { IconTile } from '../components/Icon';
 import { ListRow } from '../components/ListRow';
-import { formatCount } from '../format/numbers';
+import { formatItemCount } from '../format/items';
 import { useLocale } from '../state/uiPorts';
 import { radius, spacing } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 
 const EFFECTS = {
-  positions: { noun: 'position', icon: MapPin, text: 'Will be deleted' },
-  workouts: { noun: 'workout', icon: Activity, text: 'Will lose the route inside the zone' },
-  photos: { noun: 'photo', icon: Images, text: 'Will be sent with no place' },
+  positions: { tone: 'position', icon: MapPin, text: 'Will be deleted' },
+  workouts: { tone: 'workout', icon: Activity, text: 'Will lose the route inside the zone' },
+  photos: { tone: 'photo', icon: Images, text: 'Will be sent with no place' },
 } as const;
 
 export function ZoneImpactList({ impact }: { impact: ZoneImpact }) {
@@ -24,13 +24,13 @@ export function ZoneImpactList({ impact }: { impact: ZoneImpact }) {
   return (
     <View style={[styles.list, { borderColor: colors.divider }]}>
       {ITEM_KINDS.filter((kind) => impact[kind] > 0).map((kind) => {
-        const { noun, icon, text } = EFFECTS[kind];
+        const { tone, icon, text } = EFFECTS[kind];
         return (
           <ListRow
             key={kind}
-            title={formatCount(impact[kind], noun, locale)}
+            title={formatItemCount(kind, impact[kind], locale)}
             subtitle={text}
-            leading={<IconTile glyph={icon} tone={noun} />}
+            leading={<IconTile glyph={icon} tone={tone} />}
           />
         );
       })}

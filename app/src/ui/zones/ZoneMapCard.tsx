@@ -31,14 +31,14 @@ export function ZoneMapCard({ center, radiusM, onRetry }: ZoneMapCardProps) {
       {center.state === 'located' && <ZoneMap center={center.coordinates} radiusM={radiusM} />}
       {center.state === 'locating' && (
         <LocationPrompt
-          emblem={<ActivityIndicator aria-hidden size="large" color={colors.accent} />}
+          icon={<ActivityIndicator aria-hidden size="large" color={colors.accent} />}
           title="Finding your location…"
           message="The zone goes around this spot."
         />
       )}
       {center.state === 'no_permission' && (
         <LocationPrompt
-          emblem={<IconTile glyph={MapPinOff} tone="warning" isLarge />}
+          icon={<IconTile glyph={MapPinOff} tone="warning" isLarge />}
           title="Precise location needed"
           message="Allow it to place the zone where you are, or start from a position in the Queue."
         >
@@ -47,7 +47,7 @@ export function ZoneMapCard({ center, radiusM, onRetry }: ZoneMapCardProps) {
       )}
       {center.state === 'no_fix' && (
         <LocationPrompt
-          emblem={<IconTile glyph={LocateOff} tone="warning" isLarge />}
+          icon={<IconTile glyph={LocateOff} tone="warning" isLarge />}
           title="Could not find your location"
           message="Try near a window or outdoors, or start from a position in the Queue."
         >
@@ -83,17 +83,17 @@ function ZoneMap({ center, radiusM }: { center: Coordinates; radiusM: number }) 
 }
 
 type LocationPromptProps = {
-  emblem: ReactNode;
+  icon: ReactNode;
   title: string;
   message: string;
   children?: ReactNode;
 };
 
 /** As tall as the map that replaces it. */
-function LocationPrompt({ emblem, title, message, children }: LocationPromptProps) {
+function LocationPrompt({ icon, title, message, children }: LocationPromptProps) {
   return (
     <View aria-live="polite" style={styles.prompt}>
-      {emblem}
+      {icon}
       <Text variant="section" isCentered style={styles.promptTitle}>
         {title}
       </Text>

@@ -34,8 +34,8 @@ export function ZoneScreen({ route: { params } }: StackScreenProps<'Zone'>) {
     radiusM: String(savedRadiusM),
   });
   const { center, retryLocating } = useZoneCenter(zone ?? params.center);
-  const { leaveWithoutAsking, leaveSheet } = useLeaveGuard(form.hasChanges);
-  const { startSave, isSaving, hasSaveFailed, impactSheet } = useZoneSave(leaveWithoutAsking);
+  const { leaveWithoutConfirmation, leaveSheet } = useLeaveGuard(form.hasChanges);
+  const { startSave, isSaving, hasSaveFailed, impactSheet } = useZoneSave(leaveWithoutConfirmation);
 
   async function submitZone(): Promise<void> {
     const { output, firstError } = await form.validateForm();
@@ -99,7 +99,7 @@ export function ZoneScreen({ route: { params } }: StackScreenProps<'Zone'>) {
         Inside the zone, no positions are stored, workout routes are left out and photos go with no
         place. The zone itself is never sent.
       </Text>
-      {zone && <RemoveZoneButton zone={zone} onRemoved={leaveWithoutAsking} />}
+      {zone && <RemoveZoneButton zone={zone} onRemoved={leaveWithoutConfirmation} />}
       {impactSheet}
       {leaveSheet}
     </FormScreen>

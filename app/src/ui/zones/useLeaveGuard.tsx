@@ -5,10 +5,12 @@ import { Keyboard } from 'react-native';
 
 import { ConfirmSheet } from '../components/ConfirmSheet';
 import { useAppNavigation } from '../navigation/routes';
+import { useGoBackIfFocused } from '../navigation/useGoBackIfFocused';
 
 /** Asks before the screen closes with unsaved changes. The caller renders `leaveSheet`. */
 export function useLeaveGuard(hasChanges: boolean) {
   const navigation = useAppNavigation();
+  const goBackIfFocused = useGoBackIfFocused();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const isFinishedRef = useRef(false);
   usePreventRemove(hasChanges, ({ data }) => {
@@ -20,11 +22,9 @@ export function useLeaveGuard(hasChanges: boolean) {
     }
   });
 
-  function leaveWithoutAsking(): void {
+  function leaveWithoutConfirmation(): void {
     isFinishedRef.current = true;
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    goBackIfFocused();
   }
 
   function discardChanges(): void {
@@ -47,5 +47,5 @@ export function useLeaveGuard(hasChanges: boolean) {
       onClose={() => setBlockedAction(null)}
     />
   );
-  return { leaveWithoutAsking, leaveSheet };
+  return { leaveWithoutConfirmation, leaveSheet };
 }
