@@ -13,28 +13,22 @@ import {
   type SamplePhoto,
 } from '../samplePhotos/catalog';
 import { drawLandscape } from '../samplePhotos/drawLandscape';
+import {
+  buildCoordinateTags,
+  insertExifTags,
+  OFFSET_TIME_ORIGINAL_TAG,
+} from '../samplePhotos/exifTags';
 import { runCommand } from './runCommand';
 
-// piexifjs has no name for this tag of EXIF 2.31.
-const OFFSET_TIME_ORIGINAL_TAG = 0x9011;
-
 function addExif(jpeg: Buffer, { takenAt, coordinates }: SamplePhoto): Buffer {
-  const { ExifIFD, GPSIFD, GPSHelper } = piexif;
-  const exif = piexif.dump({
+  const localDateTime = takenAt.slice(0, 19).replaceAll('-', ':').replace('T', ' ');
+  return insertExifTags(jpeg, {
     Exif: {
-      [ExifIFD.DateTimeOriginal]: takenAt.slice(0, 19).replaceAll('-', ':').replace('T', ' '),
+      [piexif.ExifIFD.DateTimeOriginal]: localDateTime,
       [OFFSET_TIME_ORIGINAL_TAG]: takenAt.slice(19),
     },
-    ...(coordinates && {
-      GPS: {
-        [GPSIFD.GPSLatitudeRef]: coordinates.lat < 0 ? 'S' : 'N',
-        [GPSIFD.GPSLatitude]: GPSHelper.degToDmsRational(coordinates.lat),
-        [GPSIFD.GPSLongitudeRef]: coordinates.lon < 0 ? 'W' : 'E',
-        [GPSIFD.GPSLongitude]: GPSHelper.degToDmsRational(coordinates.lon),
-      },
-    }),
+    ...(coordinates && { GPS: buildCoordinateTags(coordinates) }),
   });
-  return Buffer.from(piexif.insert(exif, jpeg.toString('binary')), 'binary');
 }
 
 async function writeSampleFile(relativePath: string, bytes: Buffer): Promise<void> {
@@ -44,7 +38,6 @@ async function writeSampleFile(relativePath: string, bytes: Buffer): Promise<voi
 }
 
 async function drawSamplePhotos(): Promise<void> {
-  Object.assign(piexif.TAGS.Exif, { [OFFSET_TIME_ORIGINAL_TAG]: { type: 'Ascii' } });
   const browser = await launchChromium();
   try {
     const page = await browser.newPage();

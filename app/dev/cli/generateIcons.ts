@@ -13,10 +13,10 @@ const PIN_CENTER = { x: 628, y: 316 };
 // A launcher may mask an adaptive icon to a circle of 61% of the canvas.
 const ADAPTIVE_SCALE = 0.62;
 
-type Ground = { top: string; bottom: string; contour: string };
+type Background = { top: string; bottom: string; contour: string };
 
-const LIGHT_GROUND: Ground = { top: '#12A278', bottom: '#064A38', contour: '#FFFFFF' };
-const DARK_GROUND: Ground = {
+const LIGHT_BACKGROUND: Background = { top: '#12A278', bottom: '#064A38', contour: '#FFFFFF' };
+const DARK_BACKGROUND: Background = {
   top: DARK_THEME.colors.field,
   bottom: DARK_THEME.colors.background,
   contour: DARK_THEME.colors.accent,
@@ -39,7 +39,7 @@ function drawContour(radius: number): string {
 }
 
 /** Extends beyond the canvas, so that it still fills the canvas at `ADAPTIVE_SCALE`. */
-function drawGround({ top, bottom, contour }: Ground): string {
+function drawBackground({ top, bottom, contour }: Background): string {
   const contours = Array.from({ length: 13 }, (_, index) => drawContour(205 + index * 104));
   return `
     <linearGradient id="ground" gradientUnits="userSpaceOnUse" x1="820" y1="0" x2="260" y2="1024">
@@ -69,9 +69,9 @@ const DARK_TRACK = drawTrack('#1FA878', '#6BEBBB');
 const WHITE_TRACK = drawTrack('#FFFFFF', '#FFFFFF');
 
 const IMAGES: Record<string, string> = {
-  icon: drawGround(LIGHT_GROUND) + LIGHT_TRACK,
-  'icon-dark': drawGround(DARK_GROUND) + DARK_TRACK,
-  'adaptive-background': scaleAboutCenter(drawGround(LIGHT_GROUND), ADAPTIVE_SCALE),
+  icon: drawBackground(LIGHT_BACKGROUND) + LIGHT_TRACK,
+  'icon-dark': drawBackground(DARK_BACKGROUND) + DARK_TRACK,
+  'adaptive-background': scaleAboutCenter(drawBackground(LIGHT_BACKGROUND), ADAPTIVE_SCALE),
   'adaptive-foreground': scaleAboutCenter(LIGHT_TRACK, ADAPTIVE_SCALE),
   'adaptive-monochrome': scaleAboutCenter(WHITE_TRACK, ADAPTIVE_SCALE),
   'notification-icon': scaleAboutCenter(WHITE_TRACK, 1.45),

@@ -58,7 +58,6 @@ export function createFakeClock(startTimeMs = DEFAULT_START_TIME_MS) {
     jumpTo(timeMs: number): void {
       bootTimeMs = timeMs - uptimeMs;
     },
-    countTimers: (): number => timers.size,
     cancelAllTimers: (): void => timers.clear(),
     /** Advances with real time until the returned function is called. */
     followRealTime(): () => void {

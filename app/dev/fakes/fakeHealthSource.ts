@@ -4,16 +4,13 @@ import type { HealthSource } from '../../src/ports/healthSource';
 import { createGate } from './gate';
 
 export function createFakeHealthSource() {
-  // An anchor is an index into this list, so a deleted workout leaves a null in its position.
-  const workouts: (SourceWorkout | null)[] = [];
+  // An anchor is an index into this list.
+  const workouts: SourceWorkout[] = [];
   const state = {
     access: 'granted' as HealthAccess,
     /** The access after the user answers the system's request. */
     accessAnswer: 'granted' as HealthAccess,
-    isRouteConsentGiven: true,
     isLocked: false,
-    /** Makes every read reject. */
-    readError: null as Error | null,
     /** Makes `readWorkout` reject for these workouts only. */
     unreadableSourceIds: new Set<string>(),
     /** Close it to make reads hang. */
@@ -24,7 +21,7 @@ export function createFakeHealthSource() {
   };
 
   const findWorkout = (sourceId: string) =>
-    workouts.find((workout) => workout?.sourceId === sourceId) ?? null;
+    workouts.find((workout) => workout.sourceId === sourceId) ?? null;
 
   function getWorkout(sourceId: string): SourceWorkout {
     const workout = findWorkout(sourceId);
@@ -37,9 +34,6 @@ export function createFakeHealthSource() {
   async function beginRead(): Promise<void> {
     state.readCount += 1;
     await state.readGate.pass();
-    if (state.readError !== null) {
-      throw state.readError;
-    }
     if (state.isLocked) {
       throw new Error('The health store is locked');
     }
@@ -64,7 +58,8 @@ export function createFakeHealthSource() {
       const endIndex = Math.min(workouts.length, startIndex + state.pageSize);
       const sourceIds = workouts
         .slice(startIndex, endIndex)
-        .flatMap((workout) => (workout && workout.endMs >= sinceMs ? [workout.sourceId] : []));
+        .filter((workout) => workout.endMs >= sinceMs)
+        .map((workout) => workout.sourceId);
       return { sourceIds, anchor: String(endIndex), hasMore: endIndex < workouts.length };
     },
     async readWorkout(sourceId) {
@@ -77,7 +72,7 @@ export function createFakeHealthSource() {
     },
     async requestRoute(sourceId) {
       await beginRead();
-      return state.isRouteConsentGiven ? (findWorkout(sourceId)?.route ?? null) : null;
+      return findWorkout(sourceId)?.route ?? null;
     },
   };
 
@@ -89,9 +84,6 @@ export function createFakeHealthSource() {
     /** Adds late samples. As in HealthKit, `readChanges` does not list the workout again. */
     updateWorkout(sourceId: string, changes: Partial<SourceWorkout>): void {
       Object.assign(getWorkout(sourceId), changes);
-    },
-    deleteWorkout(sourceId: string): void {
-      workouts[workouts.indexOf(getWorkout(sourceId))] = null;
     },
   });
 }

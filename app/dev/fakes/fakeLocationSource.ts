@@ -14,14 +14,16 @@ const WALK_STEP_MARGIN_M = 0.01;
 
 const APPROXIMATE_ACCURACY_M = 3000;
 
+export const FULL_LOCATION_ACCESS: LocationAccess = {
+  permission: 'always',
+  isPrecise: true,
+  areServicesEnabled: true,
+  isBlockedByFutureFix: false,
+};
+
 export function createFakeLocationSource(clock: FakeClock, lifecycle: AppLifecycle) {
   const state = {
-    access: {
-      permission: 'always',
-      isPrecise: true,
-      areServicesEnabled: true,
-      isBlockedByFutureFix: false,
-    } as LocationAccess,
+    access: { ...FULL_LOCATION_ACCESS },
     /** The most that the user grants when the system asks. */
     permissionAnswer: 'always' as Exclude<LocationAccess['permission'], 'undetermined'>,
     permissionRequests: [] as ('foreground' | 'background')[],

@@ -9,14 +9,12 @@ export function createFakePhotoFiles() {
     /** Delete an entry to simulate a missing file. */
     files: new Map<string, Uint8Array>(),
     freeByteCount: 32e9 as number | null,
-    /** Change it to move the directory, as an app update can. Every URI then changes. */
-    directoryName: 'documents-1',
   };
 
   const port: PhotoFiles = {
     getUri(fileName) {
       const base64 = fromByteArray(state.files.get(fileName) ?? new Uint8Array());
-      return `data:image/jpeg;directory=${state.directoryName};base64,${base64}`;
+      return `data:image/jpeg;base64,${base64}`;
     },
     async readFile(fileName) {
       const bytes = state.files.get(fileName);

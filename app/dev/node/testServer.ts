@@ -6,13 +6,13 @@ import { text } from 'node:stream/consumers';
 
 const SERVER_DIRECTORY = path.join(__dirname, '../../../server');
 
-export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+export type TestServer = Awaited<ReturnType<typeof spawnTestServer>>;
 
 /**
  * Runs the project's server as a child process on loopback. Its database is new and is dropped on
  * SIGTERM, unless `environment.TEST_DATABASE_NAME` names one.
  */
-export async function startTestServer(environment: Record<string, string> = {}) {
+export async function spawnTestServer(environment: Record<string, string> = {}) {
   const child = spawn(process.execPath, ['--import', 'tsx', 'test/support/testServerMain.ts'], {
     cwd: SERVER_DIRECTORY,
     env: { ...process.env, HOST: '127.0.0.1', PORT: '0', ...environment },

@@ -1,6 +1,7 @@
 import type { LocationAccess } from '../../src/domain/permissions';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/domain/time';
 import type { FakeDevice } from '../fakes/fakeDevice';
+import { FULL_LOCATION_ACCESS } from '../fakes/fakeLocationSource';
 import { generateWorkout } from '../generators/generateWorkout';
 import type { ControlGroup } from './previewHandle';
 import type { RideSimulator } from './rideSimulator';
@@ -19,13 +20,7 @@ export function createControlGroups(device: FakeDevice, ride: RideSimulator): Co
 
   const createLocationControl = (label: string, access: Partial<LocationAccess>) =>
     createExternalControl(label, () => {
-      location.access = {
-        permission: 'always',
-        isPrecise: true,
-        areServicesEnabled: true,
-        isBlockedByFutureFix: false,
-        ...access,
-      };
+      location.access = { ...FULL_LOCATION_ACCESS, ...access };
     });
 
   return [

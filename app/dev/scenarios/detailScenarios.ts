@@ -7,7 +7,7 @@ import type { Scenario, ScenarioApp } from './scenario';
 import { openTab, press, runAction, waitForText, type Step } from './steps';
 
 const recordPosition = (app: ScenarioApp) => recordTrack(app, 1);
-const addPhotoWithPlace = (app: ScenarioApp) => addPhotos(app, [buildLibraryPhoto(0)]);
+const addPhotoWithCoordinates = (app: ScenarioApp) => addPhotos(app, [buildLibraryPhoto(0)]);
 
 /** Queues one item with `seed` and opens it. `steps` then change it while it is on screen. */
 function buildDetailScenario(
@@ -45,9 +45,9 @@ export const DETAIL_SCENARIOS: Scenario[] = [
       heartRate: [],
     }),
   ),
-  buildDetailScenario('photo', addPhotoWithPlace),
+  buildDetailScenario('photo', addPhotoWithCoordinates),
   buildDetailScenario('photo-without-place', (app) => addPhotos(app, [buildLibraryPhoto(1)])),
-  buildDetailScenario('failed', addPhotoWithPlace, [
+  buildDetailScenario('failed', addPhotoWithCoordinates, [
     runAction((app) => sendWithReply(app, 413)),
     waitForText('Retry'),
   ]),
@@ -59,7 +59,7 @@ export const DETAIL_SCENARIOS: Scenario[] = [
     runAction(startHangingSend),
     waitForText('On its way to your server'),
   ]),
-  buildDetailScenario('sent', addPhotoWithPlace, [
+  buildDetailScenario('sent', addPhotoWithCoordinates, [
     runAction((app) => sendWithReply(app, 204)),
     waitForText('Your server has it'),
   ]),

@@ -13,7 +13,7 @@ import { press, waitForText, type Step } from './steps';
 type PairingOptions = { serverUrl?: string; steps?: Step[]; seed?: Scenario['seed'] };
 
 /** Launches the app from a pairing link, with 46 positions waiting. */
-function createPairingScenario(
+function buildPairingScenario(
   name: string,
   { serverUrl = EXAMPLE_SERVER_URL, steps, seed }: PairingOptions = {},
 ): Scenario {
@@ -30,29 +30,29 @@ function createPairingScenario(
 }
 
 export const PAIRING_SCENARIOS: Scenario[] = [
-  createPairingScenario('pairing-confirmation'),
+  buildPairingScenario('pairing-confirmation'),
   {
-    ...createPairingScenario('pairing-http-replacement', {
+    ...buildPairingScenario('pairing-http-replacement', {
       serverUrl: 'http://nas.local:8787/trips',
       seed: pairServer,
     }),
     hasNarrowScreenshot: true,
   },
-  createPairingScenario('pairing-invalid-link', { serverUrl: 'http://trips.example.org' }),
-  createPairingScenario('pairing-testing', {
+  buildPairingScenario('pairing-invalid-link', { serverUrl: 'http://trips.example.org' }),
+  buildPairingScenario('pairing-testing', {
     seed: ({ server }) => server.reply('hang'),
     steps: [press('Connect'), waitForText('Testing the connection…')],
   }),
-  createPairingScenario('pairing-connected', {
+  buildPairingScenario('pairing-connected', {
     steps: [press('Connect'), waitForText('Connected')],
   }),
-  createPairingScenario('pairing-test-failed', {
+  buildPairingScenario('pairing-test-failed', {
     seed: ({ server }) => server.reply(new Error('Network request failed')),
     steps: [press('Connect'), waitForText('Saved, but the test failed')],
   }),
   {
     expectedError: /credential store is locked/,
-    ...createPairingScenario('pairing-save-failed', {
+    ...buildPairingScenario('pairing-save-failed', {
       seed: ({ device }) => void (device.credentialStore.isLocked = true),
       steps: [press('Connect'), waitForText(/Could not save/)],
     }),

@@ -16,7 +16,7 @@ import { press, waitForText } from './steps';
 
 const LOGIN_REDIRECT = { status: 302, headers: { location: 'https://login.example.org' } };
 
-const openSendLog = press(/Send log/);
+const OPEN_SEND_LOG_STEP = press(/Send log/);
 
 function sendInPast(
   app: ScenarioApp,
@@ -46,7 +46,7 @@ export const SEND_LOG_SCENARIOS: Scenario[] = [
     name: 'send-log',
     hasNarrowScreenshot: true,
     seed: seedHistory,
-    steps: [openSendLog, waitForText('Share as text')],
+    steps: [OPEN_SEND_LOG_STEP, waitForText('Share as text')],
   },
   {
     name: 'send-log-retry',
@@ -55,7 +55,7 @@ export const SEND_LOG_SCENARIOS: Scenario[] = [
       await recordTrack(app, 23);
       app.server.reply({ status: 429, headers: { 'retry-after': '300' } });
     },
-    steps: [openSendLog, waitForText(/^Next attempt in/)],
+    steps: [OPEN_SEND_LOG_STEP, waitForText(/^Next attempt in/)],
   },
   {
     name: 'send-log-token-refused',
@@ -66,12 +66,12 @@ export const SEND_LOG_SCENARIOS: Scenario[] = [
       await recordTrack(app, 23);
       app.server.reply(401);
     },
-    steps: [openSendLog, waitForText('Sending has stopped')],
+    steps: [OPEN_SEND_LOG_STEP, waitForText('Sending has stopped')],
   },
   {
     name: 'send-log-empty',
     seed: pairServer,
-    steps: [openSendLog, waitForText('No requests yet')],
+    steps: [OPEN_SEND_LOG_STEP, waitForText('No requests yet')],
   },
   {
     name: 'send-log-error',
@@ -80,6 +80,6 @@ export const SEND_LOG_SCENARIOS: Scenario[] = [
       await pairServer(app);
       await app.context.database.execute('DROP TABLE send_log');
     },
-    steps: [openSendLog, waitForText('Could not load the send log')],
+    steps: [OPEN_SEND_LOG_STEP, waitForText('Could not load the send log')],
   },
 ];

@@ -1,4 +1,4 @@
-import type { LocationAccess } from '../../src/domain/permissions';
+import type { HealthAccess, LocationAccess, PhotoAccess } from '../../src/domain/permissions';
 import { sendNow } from '../../src/services/sendNow';
 import {
   DEV_TOKEN,
@@ -6,43 +6,45 @@ import {
   EXAMPLE_SERVER_URL,
   pairServer,
   recordTrack,
-  setMode,
 } from '../seeding/seedData';
+import { pairInManualMode } from '../seeding/seedQueue';
 import type { Scenario, ScenarioApp } from './scenario';
 import { openTab, press, runAction, scrollTo, typeInto, waitForText, type Step } from './steps';
 
-const ENTER_SERVER = [typeInto('Server URL', EXAMPLE_SERVER_URL), typeInto('Token', DEV_TOKEN)];
+const ENTER_SERVER_STEPS = [
+  typeInto('Server URL', EXAMPLE_SERVER_URL),
+  typeInto('Token', DEV_TOKEN),
+];
 
 const resetPermissions = ({ device }: ScenarioApp) => device.resetPermissions();
 
 /** Opens Setup with a saved server. `seed` runs after the server is saved. */
-export function createSetupScenario(
-  name: string,
-  steps: Step[],
-  seed?: Scenario['seed'],
-): Scenario {
+export function buildSetupScenario(name: string, steps: Step[], seed?: Scenario['seed']): Scenario {
   return {
     name,
     async seed(app) {
-      await setMode(app, 'manual');
-      await pairServer(app);
+      await pairInManualMode(app);
       await seed?.(app);
     },
     steps: [openTab('Setup'), ...steps],
   };
 }
 
-function createTestScenario(name: string, expectedText: RegExp, seed?: Scenario['seed']): Scenario {
-  return createSetupScenario(name, [press('Test connection'), waitForText(expectedText)], seed);
+function buildConnectionTestScenario(
+  name: string,
+  expectedText: RegExp,
+  seed?: Scenario['seed'],
+): Scenario {
+  return buildSetupScenario(name, [press('Test connection'), waitForText(expectedText)], seed);
 }
 
-function createPermissionScenario(
+function buildPermissionScenario(
   name: string,
   location: Partial<LocationAccess>,
-  health: ScenarioApp['device']['health']['access'],
-  photos: ScenarioApp['device']['photoSource']['access'],
+  health: HealthAccess,
+  photos: PhotoAccess,
 ): Scenario {
-  return createSetupScenario(name, [scrollTo('Permissions')], ({ device }) => {
+  return buildSetupScenario(name, [scrollTo('Permissions')], ({ device }) => {
     Object.assign(device.location.access, location);
     device.health.access = health;
     device.photoSource.access = photos;
@@ -57,7 +59,7 @@ const FIRST_LAUNCH_SCENARIOS: Scenario[] = [
   {
     name: 'setup-first-launch-saved',
     seed: resetPermissions,
-    steps: [...ENTER_SERVER, press('Save'), waitForText('One step left')],
+    steps: [...ENTER_SERVER_STEPS, press('Save'), waitForText('One step left')],
   },
   {
     name: 'setup-first-launch-location',
@@ -67,21 +69,21 @@ const FIRST_LAUNCH_SCENARIOS: Scenario[] = [
 ];
 
 const FORM_SCENARIOS: Scenario[] = [
-  { ...createSetupScenario('setup-saved', []), hasNarrowScreenshot: true },
-  createSetupScenario('setup-token-revealed', [press('Show token')]),
-  createSetupScenario('setup-unsaved-changes', [press('Increase distance threshold')]),
+  { ...buildSetupScenario('setup-saved', []), hasNarrowScreenshot: true },
+  buildSetupScenario('setup-token-revealed', [press('Show token')]),
+  buildSetupScenario('setup-unsaved-changes', [press('Increase distance threshold')]),
   { name: 'setup-error-empty', steps: [press('Save'), waitForText(/Enter the token/)] },
-  createSetupScenario('setup-error-url', [
+  buildSetupScenario('setup-error-url', [
     typeInto('Server URL', 'ftp://example.org'),
     press('Save'),
   ]),
-  createSetupScenario('setup-error-public-http', [
+  buildSetupScenario('setup-error-public-http', [
     typeInto('Server URL', 'http://trips.example.org'),
     press('Save'),
   ]),
-  createSetupScenario('setup-error-token', [typeInto('Token', 'two words'), press('Save')]),
+  buildSetupScenario('setup-error-token', [typeInto('Token', 'two words'), press('Save')]),
   {
-    ...createSetupScenario('setup-error-numbers', [
+    ...buildSetupScenario('setup-error-numbers', [
       typeInto('Distance threshold', '5'),
       typeInto('Look back', '400'),
       press('Save'),
@@ -89,50 +91,54 @@ const FORM_SCENARIOS: Scenario[] = [
     ]),
     hasNarrowScreenshot: true,
   },
-  createSetupScenario('setup-http-warning', [
+  buildSetupScenario('setup-http-warning', [
     typeInto('Server URL', 'http://nas.local:8787'),
     press('Save'),
     waitForText('Connect without encryption?'),
   ]),
-  createSetupScenario('setup-http-saved', [], (app) => pairServer(app, 'http://nas.local:8787')),
+  buildSetupScenario('setup-http-saved', [], (app) => pairServer(app, 'http://nas.local:8787')),
   {
     expectedError: /credential store is locked/,
     name: 'setup-save-failed',
     steps: [
-      ...ENTER_SERVER,
+      ...ENTER_SERVER_STEPS,
       runAction(({ device }) => (device.credentialStore.isLocked = true)),
       press('Save'),
       waitForText(/Could not save/),
     ],
   },
-  createSetupScenario('setup-token-refused', [], async (app) => {
+  buildSetupScenario('setup-token-refused', [], async (app) => {
     app.server.reply(401);
     await recordTrack(app, 5);
     await sendNow(app.context);
   }),
-  createSetupScenario('setup-token-missing', [], ({ device }) => {
+  buildSetupScenario('setup-token-missing', [], ({ device }) => {
     device.credentialStore.credentials = null;
   }),
   {
     expectedError: /credential store is locked/,
-    ...createSetupScenario('setup-token-unreadable', [], ({ device }) => {
+    ...buildSetupScenario('setup-token-unreadable', [], ({ device }) => {
       device.credentialStore.isLocked = true;
     }),
   },
-  createSetupScenario('setup-forget-confirmation', [press(/^Forget server/)], (app) =>
+  buildSetupScenario('setup-forget-confirmation', [press(/^Forget server/)], (app) =>
     recordTrack(app, 42),
   ),
 ];
 
-const TEST_SCENARIOS: Scenario[] = [
-  createTestScenario('setup-test-running', /Testing/, ({ server }) => server.reply('hang')),
-  createTestScenario('setup-test-passed', /^OK/),
-  createTestScenario('setup-test-token-refused', /\(401\)/, ({ server }) => server.reply(401)),
-  createTestScenario('setup-test-unreachable', /Could not connect/, ({ server }) =>
+const CONNECTION_TEST_SCENARIOS: Scenario[] = [
+  buildConnectionTestScenario('setup-test-running', /Testing/, ({ server }) =>
+    server.reply('hang'),
+  ),
+  buildConnectionTestScenario('setup-test-passed', /^OK/),
+  buildConnectionTestScenario('setup-test-token-refused', /\(401\)/, ({ server }) =>
+    server.reply(401),
+  ),
+  buildConnectionTestScenario('setup-test-unreachable', /Could not connect/, ({ server }) =>
     server.reply(new Error('Network request failed')),
   ),
   {
-    ...createTestScenario('setup-test-failed-per-route', /\(404\)/, ({ server }) => {
+    ...buildConnectionTestScenario('setup-test-failed-per-route', /\(404\)/, ({ server }) => {
       server.replyTo('workouts', 404);
       server.replyTo('photos', { status: 302, headers: { location: 'https://login.example.org' } });
     }),
@@ -141,21 +147,16 @@ const TEST_SCENARIOS: Scenario[] = [
 ];
 
 const PERMISSION_SCENARIOS: Scenario[] = [
-  createPermissionScenario('setup-permissions-granted', {}, 'granted', 'granted'),
-  createPermissionScenario(
+  buildPermissionScenario('setup-permissions-granted', {}, 'granted', 'granted'),
+  buildPermissionScenario(
     'setup-permissions-not-asked',
     { permission: 'undetermined' },
     'undetermined',
     'undetermined',
   ),
-  createPermissionScenario(
-    'setup-permissions-denied',
-    { permission: 'denied' },
-    'denied',
-    'denied',
-  ),
+  buildPermissionScenario('setup-permissions-denied', { permission: 'denied' }, 'denied', 'denied'),
   {
-    ...createPermissionScenario(
+    ...buildPermissionScenario(
       'setup-permissions-while-using',
       { permission: 'while_using' },
       'requested',
@@ -163,40 +164,35 @@ const PERMISSION_SCENARIOS: Scenario[] = [
     ),
     hasNarrowScreenshot: true,
   },
-  createPermissionScenario(
-    'setup-location-approximate',
-    { isPrecise: false },
-    'granted',
-    'granted',
-  ),
-  createPermissionScenario(
+  buildPermissionScenario('setup-location-approximate', { isPrecise: false }, 'granted', 'granted'),
+  buildPermissionScenario(
     'setup-location-off',
     { areServicesEnabled: false },
     'granted',
     'granted',
   ),
-  createPermissionScenario('setup-health-unavailable', {}, 'unavailable', 'granted'),
+  buildPermissionScenario('setup-health-unavailable', {}, 'unavailable', 'granted'),
 ];
 
 const HEADER_SCENARIOS: Scenario[] = [
-  createSetupScenario('setup-headers-empty', [scrollTo('Advanced')]),
+  buildSetupScenario('setup-headers-empty', [scrollTo('Advanced')]),
   {
-    ...createSetupScenario('setup-headers-filled', [scrollTo('Advanced')], saveHeaders),
+    ...buildSetupScenario('setup-headers-filled', [scrollTo('Advanced')], saveHeaders),
     hasNarrowScreenshot: true,
   },
-  createSetupScenario('setup-headers-error', [
+  buildSetupScenario('setup-headers-error', [
     press('Add header'),
     typeInto('Header 1 name', 'Authorization'),
     press('Save'),
     waitForText(/sets this header itself/),
     scrollTo('Advanced'),
   ]),
-  createSetupScenario(
+  buildSetupScenario(
     'setup-headers-other-server',
     [typeInto('Server URL', 'https://new.example.org')],
     saveHeaders,
   ),
-  createSetupScenario(
+  buildSetupScenario(
     'setup-headers-removed',
     [typeInto('Server URL', 'https://new.example.org'), press('Save'), waitForText(/were removed/)],
     saveHeaders,
@@ -206,7 +202,7 @@ const HEADER_SCENARIOS: Scenario[] = [
 export const SETUP_SCENARIOS: Scenario[] = [
   ...FIRST_LAUNCH_SCENARIOS,
   ...FORM_SCENARIOS,
-  ...TEST_SCENARIOS,
+  ...CONNECTION_TEST_SCENARIOS,
   ...PERMISSION_SCENARIOS,
   ...HEADER_SCENARIOS,
 ];

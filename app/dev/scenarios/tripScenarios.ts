@@ -8,7 +8,7 @@ import type { Scenario, ScenarioApp } from './scenario';
 import { openTab, press, runAction, waitForText, type Step } from './steps';
 
 const OPEN_TRIPS_STEPS = [openTab('Queue'), press(/^Show all/)];
-const openTodayTrip = press(/168\spositions/);
+const OPEN_TODAY_TRIP_STEP = press(/168\spositions/);
 
 async function seedTrips(app: ScenarioApp): Promise<void> {
   const nowMs = app.device.clock.getNowMs();
@@ -35,7 +35,7 @@ async function seedOneTrip(app: ScenarioApp): Promise<void> {
   await recordTrack(app, 168);
 }
 
-const sendEverything = runAction((app) => sendNow(app.context));
+const SEND_NOW_STEP = runAction((app) => sendNow(app.context));
 
 export const TRIP_SCENARIOS: Scenario[] = [
   buildTripScenario('trips-filled', [waitForText(/^Saturday/)]),
@@ -47,7 +47,7 @@ export const TRIP_SCENARIOS: Scenario[] = [
   {
     name: 'trips-empty',
     seed: seedOneTrip,
-    steps: [...OPEN_TRIPS_STEPS, sendEverything, waitForText('No trips waiting')],
+    steps: [...OPEN_TRIPS_STEPS, SEND_NOW_STEP, waitForText('No trips waiting')],
   },
   {
     name: 'trips-error',
@@ -59,12 +59,17 @@ export const TRIP_SCENARIOS: Scenario[] = [
       waitForText('Could not load your trips'),
     ],
   },
-  buildTripScenario('trip-pending', [openTodayTrip]),
+  buildTripScenario('trip-pending', [OPEN_TODAY_TRIP_STEP]),
   buildTripScenario('trip-failed', [press(/437\spositions/)]),
-  buildTripScenario('trip-delete-confirmation', [openTodayTrip, press('Delete trip')]),
+  buildTripScenario('trip-delete-confirmation', [OPEN_TODAY_TRIP_STEP, press('Delete trip')]),
   {
     name: 'trip-sent',
     seed: seedOneTrip,
-    steps: [...OPEN_TRIPS_STEPS, openTodayTrip, sendEverything, waitForText('No longer waiting')],
+    steps: [
+      ...OPEN_TRIPS_STEPS,
+      OPEN_TODAY_TRIP_STEP,
+      SEND_NOW_STEP,
+      waitForText('No longer waiting'),
+    ],
   },
 ];

@@ -4,11 +4,11 @@ import { saveZone } from '../../src/services/saveZone';
 import { offsetCoordinates, ORIGIN } from '../generators/offsetCoordinates';
 import { addWorkout, recordTrack } from '../seeding/seedData';
 import type { Scenario, ScenarioApp } from './scenario';
-import { createSetupScenario } from './setupScenarios';
+import { buildSetupScenario } from './setupScenarios';
 import { press, runAction, scrollTo, typeInto, waitForText } from './steps';
 
-const ADD_ZONE = press('Add private zone');
-const OPEN_HOME = press(/^Home/);
+const ADD_ZONE_STEP = press('Add private zone');
+const OPEN_HOME_STEP = press(/^Home/);
 
 async function addZones({ context }: ScenarioApp): Promise<void> {
   await saveZone(context, { ...ORIGIN, name: 'Home', radiusM: 200 });
@@ -25,24 +25,24 @@ function withholdFix({ device }: ScenarioApp): void {
 }
 
 export const ZONE_SCENARIOS: Scenario[] = [
-  createSetupScenario('zones-empty', [scrollTo('Look back')]),
+  buildSetupScenario('zones-empty', [scrollTo('Look back')]),
   {
-    ...createSetupScenario(
+    ...buildSetupScenario(
       'zones-list',
       [runAction(({ device }) => device.location.moveBy(10)), scrollTo('Permissions')],
       addZones,
     ),
     hasNarrowScreenshot: true,
   },
-  createSetupScenario('zone-new', [ADD_ZONE, waitForText(/^Map of the zone/)]),
-  { ...createSetupScenario('zone-edit', [OPEN_HOME], addZones), hasNarrowScreenshot: true },
-  createSetupScenario('zone-locating', [ADD_ZONE], withholdFix),
+  buildSetupScenario('zone-new', [ADD_ZONE_STEP, waitForText(/^Map of the zone/)]),
+  { ...buildSetupScenario('zone-edit', [OPEN_HOME_STEP], addZones), hasNarrowScreenshot: true },
+  buildSetupScenario('zone-locating', [ADD_ZONE_STEP], withholdFix),
   {
     expectedError: /zoneCenter failed TimeoutError/,
-    ...createSetupScenario(
+    ...buildSetupScenario(
       'zone-no-fix',
       [
-        ADD_ZONE,
+        ADD_ZONE_STEP,
         waitForText(/Finding your location/),
         runAction(({ device }) => device.clock.advance(CURRENT_FIX_TIMEOUT_MS)),
         waitForText('Could not find your location'),
@@ -50,13 +50,15 @@ export const ZONE_SCENARIOS: Scenario[] = [
       withholdFix,
     ),
   },
-  createSetupScenario('zone-no-permission', [ADD_ZONE], ({ device }) => device.resetPermissions()),
-  createSetupScenario('zone-errors', [ADD_ZONE, typeInto('Radius', '50'), press('Save zone')]),
+  buildSetupScenario('zone-no-permission', [ADD_ZONE_STEP], ({ device }) =>
+    device.resetPermissions(),
+  ),
+  buildSetupScenario('zone-errors', [ADD_ZONE_STEP, typeInto('Radius', '50'), press('Save zone')]),
   {
-    ...createSetupScenario(
+    ...buildSetupScenario(
       'zone-impact-confirmation',
       [
-        ADD_ZONE,
+        ADD_ZONE_STEP,
         typeInto('Name', 'Home'),
         typeInto('Radius', '500'),
         press('Save zone'),
@@ -70,9 +72,9 @@ export const ZONE_SCENARIOS: Scenario[] = [
     ),
     hasNarrowScreenshot: true,
   },
-  createSetupScenario('zone-remove-confirmation', [OPEN_HOME, press('Remove zone')], addZones),
-  createSetupScenario('zone-discard-confirmation', [
-    ADD_ZONE,
+  buildSetupScenario('zone-remove-confirmation', [OPEN_HOME_STEP, press('Remove zone')], addZones),
+  buildSetupScenario('zone-discard-confirmation', [
+    ADD_ZONE_STEP,
     typeInto('Name', 'Home'),
     press(/back$/i),
     waitForText('Discard your changes?'),

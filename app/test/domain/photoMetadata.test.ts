@@ -2,23 +2,17 @@ import piexif from 'piexifjs';
 
 import { readSampleFile } from '../../dev/node/sampleFiles';
 import { getCopyPath, SAMPLE_PHOTOS } from '../../dev/samplePhotos/catalog';
+import {
+  buildCoordinateTags,
+  insertExifTags,
+  OFFSET_TIME_ORIGINAL_TAG,
+} from '../../dev/samplePhotos/exifTags';
 import { readPhotoMetadata } from '../../src/domain/photoMetadata';
 
-const { ExifIFD, GPSIFD, GPSHelper } = piexif;
-const OFFSET_TIME_ORIGINAL_TAG = 0x9011;
-Object.assign(piexif.TAGS.Exif, { [OFFSET_TIME_ORIGINAL_TAG]: { type: 'Ascii' } });
+const { ExifIFD, GPSIFD } = piexif;
 
 const LOCAL_TIME_TAGS = { [ExifIFD.DateTimeOriginal]: '2024:04:13 17:35:30' };
 const DEVICE_ZONE_TIME_MS = new Date(2024, 3, 13, 17, 35, 30).getTime();
-
-function buildCoordinateTags(lat: number, lon: number) {
-  return {
-    [GPSIFD.GPSLatitudeRef]: lat < 0 ? 'S' : 'N',
-    [GPSIFD.GPSLatitude]: GPSHelper.degToDmsRational(Math.abs(lat)),
-    [GPSIFD.GPSLongitudeRef]: lon < 0 ? 'W' : 'E',
-    [GPSIFD.GPSLongitude]: GPSHelper.degToDmsRational(Math.abs(lon)),
-  };
-}
 
 function buildGpsTimeTags(date: string, time: string) {
   return {
@@ -29,15 +23,17 @@ function buildGpsTimeTags(date: string, time: string) {
 
 async function readMetadataOfTags(tags: { Exif?: object; GPS?: object }) {
   const sample = SAMPLE_PHOTOS[1];
-  const jpeg = Buffer.from(await readSampleFile(getCopyPath(sample, sample.sizes[0])));
-  const taggedJpeg = piexif.insert(piexif.dump(tags), jpeg.toString('binary'));
-  return readPhotoMetadata(new Uint8Array(Buffer.from(taggedJpeg, 'binary')).buffer);
+  const jpeg = await readSampleFile(getCopyPath(sample, sample.sizes[0]));
+  return readPhotoMetadata(new Uint8Array(insertExifTags(jpeg, tags)).buffer);
 }
 
 test('prefers the EXIF offset to the GPS time', async () => {
   const { takenAtMs } = await readMetadataOfTags({
     Exif: { ...LOCAL_TIME_TAGS, [OFFSET_TIME_ORIGINAL_TAG]: '-03:30' },
-    GPS: { ...buildCoordinateTags(1, 2), ...buildGpsTimeTags('2024:04:13', '10:35:30') },
+    GPS: {
+      ...buildCoordinateTags({ lat: 1, lon: 2 }),
+      ...buildGpsTimeTags('2024:04:13', '10:35:30'),
+    },
   });
 
   expect(takenAtMs).toBe(Date.parse('2024-04-13T21:05:30Z'));
@@ -46,7 +42,10 @@ test('prefers the EXIF offset to the GPS time', async () => {
 test('rounds the offset implied by the GPS time to 15 minutes', async () => {
   const { takenAtMs } = await readMetadataOfTags({
     Exif: LOCAL_TIME_TAGS,
-    GPS: { ...buildCoordinateTags(1, 2), ...buildGpsTimeTags('2024:04:13', '11:48:02') },
+    GPS: {
+      ...buildCoordinateTags({ lat: 1, lon: 2 }),
+      ...buildGpsTimeTags('2024:04:13', '11:48:02'),
+    },
   });
 
   expect(takenAtMs).toBe(Date.parse('2024-04-13T17:35:30+05:45'));
@@ -55,7 +54,10 @@ test('rounds the offset implied by the GPS time to 15 minutes', async () => {
 test('uses the device zone when the GPS time is more than 14 hours away', async () => {
   const { takenAtMs } = await readMetadataOfTags({
     Exif: LOCAL_TIME_TAGS,
-    GPS: { ...buildCoordinateTags(1, 2), ...buildGpsTimeTags('2024:04:12', '11:35:30') },
+    GPS: {
+      ...buildCoordinateTags({ lat: 1, lon: 2 }),
+      ...buildGpsTimeTags('2024:04:12', '11:35:30'),
+    },
   });
 
   expect(takenAtMs).toBe(DEVICE_ZONE_TIME_MS);
@@ -80,13 +82,15 @@ test.each(['0000:00:00 00:00:00', '2024:02:30 10:00:00', '    :  :     :  :  '])
 );
 
 test('signs southern and western coordinates', async () => {
-  const metadata = await readMetadataOfTags({ GPS: buildCoordinateTags(-34.5, -56.25) });
+  const metadata = await readMetadataOfTags({
+    GPS: buildCoordinateTags({ lat: -34.5, lon: -56.25 }),
+  });
 
   expect(metadata).toMatchObject({ lat: -34.5, lon: -56.25 });
 });
 
 test('takes coordinates of 0, 0 as none', async () => {
-  const metadata = await readMetadataOfTags({ GPS: buildCoordinateTags(0, 0) });
+  const metadata = await readMetadataOfTags({ GPS: buildCoordinateTags({ lat: 0, lon: 0 }) });
 
   expect(metadata).toMatchObject({ lat: null, lon: null });
 });

@@ -7,8 +7,8 @@ import { handleBackgroundTask } from '../../src/services/triggers';
 import { listSendLogEntries } from '../../src/storage/sendLogRepository';
 import { buildLibraryPhoto } from '../support/builders';
 import { createTestApp, type TestApp } from '../support/createTestApp';
+import { type RealServer, startRealServer } from '../support/realServer';
 import { waitUntil } from '../support/waitUntil';
-import { type RealServer, startRealServer } from './realServer';
 
 const TEST_TIMEOUT_MS = 180_000;
 

@@ -2,7 +2,7 @@ import type { Browser } from 'playwright-core';
 
 import { launchChromium } from '../../../dev/browser/launchChromium';
 import { createPhonePage, openScenario } from '../../../dev/browser/openScenario';
-import { startTestServer, type TestServer } from '../../../dev/node/testServer';
+import { spawnTestServer, type TestServer } from '../../../dev/node/testServer';
 import { addCleanup } from '../../support/cleanup';
 
 const PREVIEW_URL = process.env.BROWSER_TEST_PREVIEW_URL!;
@@ -17,7 +17,7 @@ afterAll(() => browser?.close());
 
 /** The project's server on an empty database, until the end of the test. */
 export async function startServer(): Promise<TestServer> {
-  const server = await startTestServer();
+  const server = await spawnTestServer();
   addCleanup(() => server.stop());
   return server;
 }

@@ -1,8 +1,8 @@
 import { dropDatabase } from '../../../server/dev/localDatabases';
 import { openDatabase } from '../../../server/src/database/database';
 import { generateTestDatabaseName } from '../../../server/test/support/testDatabaseName';
-import { startTestServer } from '../../dev/node/testServer';
-import { addCleanup } from '../support/cleanup';
+import { spawnTestServer } from '../../dev/node/testServer';
+import { addCleanup } from './cleanup';
 
 export type RealServer = Awaited<ReturnType<typeof startRealServer>>;
 
@@ -10,7 +10,7 @@ export type RealServer = Awaited<ReturnType<typeof startRealServer>>;
 export async function startRealServer() {
   const environment = { TEST_DATABASE_NAME: generateTestDatabaseName() };
   addCleanup(() => dropDatabase(environment.TEST_DATABASE_NAME));
-  let serverProcess = await startTestServer(environment);
+  let serverProcess = await spawnTestServer(environment);
   const kill = () => serverProcess.stop('SIGKILL');
   addCleanup(kill);
   const { url, token, databaseUrl } = serverProcess;
@@ -18,7 +18,7 @@ export async function startRealServer() {
   addCleanup(() => database.close());
 
   async function restart(): Promise<void> {
-    serverProcess = await startTestServer({ ...environment, PORT: new URL(url).port });
+    serverProcess = await spawnTestServer({ ...environment, PORT: new URL(url).port });
   }
 
   return { url, token, database, kill, restart };
