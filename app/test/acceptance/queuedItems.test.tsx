@@ -28,7 +28,7 @@ async function openAppWithWorkout() {
   return { app, workout };
 }
 
-test('check 7: a picked photo is queued as a small copy with its time and place', async () => {
+test('acceptance check 7: a picked photo is queued as a small copy with its time and place', async () => {
   const { app } = await pickPhotoWithGps();
 
   expect(await screen.findByRole('button', { name: /^Photo, .*Pending$/ })).toBeOnTheScreen();
@@ -43,7 +43,7 @@ test('check 7: a picked photo is queued as a small copy with its time and place'
   ]);
 });
 
-test('check 7: picking the same photo again shows a toast and adds no duplicate', async () => {
+test('acceptance check 7: picking the same photo again shows a toast and adds no duplicate', async () => {
   const { app, pressButton } = await pickPhotoWithGps();
 
   await pressButton('Pick photos');
@@ -52,7 +52,7 @@ test('check 7: picking the same photo again shows a toast and adds no duplicate'
   expect((await loadQueue(app.context)).photos).toHaveLength(1);
 });
 
-test('check 8: opening the app queues a workout with its heart-rate samples', async () => {
+test('acceptance check 8: opening the app queues a workout with its heart-rate samples', async () => {
   const { app, workout } = await openAppWithWorkout();
 
   const { workouts } = await loadQueue(app.context);
@@ -63,7 +63,7 @@ test('check 8: opening the app queues a workout with its heart-rate samples', as
   );
 });
 
-test('check 8: reopening the app adds no duplicate workout', async () => {
+test('acceptance check 8: reopening the app adds no duplicate workout', async () => {
   const { app } = await openAppWithWorkout();
   await waitForIdle(app);
   const { readCount } = app.device.health;
@@ -77,7 +77,7 @@ test('check 8: reopening the app adds no duplicate workout', async () => {
   expect(await screen.findAllByRole('button', { name: /^Cycling/ })).toHaveLength(1);
 });
 
-test('check 11: a swiped and confirmed item leaves the queue and is never sent', async () => {
+test('acceptance check 11: a swiped and confirmed item leaves the queue and is never sent', async () => {
   const app = await createTestApp({ mode: 'manual' });
   await recordTrack(app, 3);
   const [, ...olderPositions] = (await loadQueue(app.context)).positions;

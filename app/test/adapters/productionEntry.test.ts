@@ -1,9 +1,8 @@
 import { createSqlJsStorage } from '../../dev/node/sqlJsStorage';
+import { MINUTE_MS } from '../../src/domain/time';
 import type { SqlConnection } from '../../src/ports/sqlConnection';
 import { startStubServer } from '../support/stubServer';
 import { buildLocation } from './support/buildLocation';
-
-const MINUTE_MS = 60_000;
 
 const mockTasks = new Map<string, (body: object) => Promise<unknown>>();
 const mockRegisterTask = jest.fn(async () => {});

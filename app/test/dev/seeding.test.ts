@@ -20,7 +20,7 @@ test('insertPositionBacklog stores exactly the given number of positions', async
   expect((await app.loadStatus()).counts.positions.pending).toBe(3001);
 });
 
-test('every scenario has a name of its own', () => {
+test('every scenario has a unique name', () => {
   const names = SCENARIOS.map(({ name }) => name);
 
   expect(names).toEqual([...new Set(names)]);

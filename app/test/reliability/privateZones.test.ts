@@ -38,12 +38,12 @@ const SUSPEND_BEFORE_PHOTO_REQUEST: Interruption = {
   stepCount: 4,
 };
 
-function buildSequenceArbitrary(centre: Coordinates) {
+function buildSequenceArbitrary(center: Coordinates) {
   const circle = fc
-    .tuple(buildCoordinatesArbitrary(centre), fc.integer({ min: 100, max: 2000 }))
+    .tuple(buildCoordinatesArbitrary(center), fc.integer({ min: 100, max: 2000 }))
     .map(([coordinates, radiusM]) => ({ ...coordinates, radiusM }));
   const actions: WeightedAction[] = [
-    ...buildDataActions(centre),
+    ...buildDataActions(center),
     [12, 'saveZone', fc.record({ circle, editedIndex: fc.option(indexArbitrary, { freq: 2 }) })],
     [4, 'removeZone', indexArbitrary],
     [9, 'sendNow'],

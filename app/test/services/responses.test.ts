@@ -181,7 +181,7 @@ describe('a failed request', () => {
     expect(await readCounts(app)).toMatchObject({ failed: 500, pending: 100 });
   });
 
-  test('with another 4xx stores the reason and goes on to the next item', async () => {
+  test('with another 4xx stores the reason and continues with the next item', async () => {
     const app = await createTestApp({ mode: 'manual' });
     await addPhotos(app, 2);
     app.server.replyOnce(413);

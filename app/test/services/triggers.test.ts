@@ -212,26 +212,39 @@ describe('backoff', () => {
     expect(await readCounts(app)).toMatchObject({ sent: 20 });
   });
 
-  test('drains the queue without a tap after failing DNS recovers', async () => {
-    const app = await createTestApp();
-    await recordTrack(app, 20);
-    const dnsError = new Error('Unable to resolve host "trips.example.org"');
-    jest.spyOn(app.context.http, 'post').mockRejectedValueOnce(dnsError);
-    await handleBackgroundTask(app.context);
-    const [issue] = (await app.loadStatus()).issues;
-
-    await runBackgroundTaskAfter(app, MINUTE_MS);
-
-    expect(issue.message).toMatch(/name could not be found/);
-    expect(await readCounts(app)).toMatchObject({ sent: 20 });
-  });
-
   test('clears its Issue when a request succeeds', async () => {
     const app = await createAppAfterReply(500);
 
     await runBackgroundTaskAfter(app, MINUTE_MS);
 
     expect(await readIssueCodes(app)).toEqual([]);
+  });
+});
+
+describe('a DNS failure', () => {
+  async function createAppAfterDnsFailure() {
+    const app = await createTestApp();
+    await recordTrack(app, 20);
+    const dnsError = new Error('Unable to resolve host "trips.example.org"');
+    jest.spyOn(app.context.http, 'post').mockRejectedValueOnce(dnsError);
+    await handleBackgroundTask(app.context);
+    return app;
+  }
+
+  test('is named in the Issue', async () => {
+    const app = await createAppAfterDnsFailure();
+
+    const [issue] = (await app.loadStatus()).issues;
+
+    expect(issue.message).toMatch(/name could not be found/);
+  });
+
+  test('is retried automatically', async () => {
+    const app = await createAppAfterDnsFailure();
+
+    await runBackgroundTaskAfter(app, MINUTE_MS);
+
+    expect(await readCounts(app)).toMatchObject({ sent: 20 });
   });
 });
 

@@ -80,5 +80,6 @@ test('a track that is read in several pages counts each position once', async ()
 
   const track = await loadTodayTrack(app.context);
 
-  expect([track.pointCount, track.segments.length]).toEqual([4001, 1]);
+  expect(track.pointCount).toBe(4001);
+  expect(track.segments).toHaveLength(1);
 });

@@ -108,7 +108,7 @@ describe('status mirror', () => {
     expect(mirror.getState().loadCount).toBe(1);
   });
 
-  test('catches up in the foreground', async () => {
+  test('loads the background changes on return to the foreground', async () => {
     const { app, mirror } = await startIdleMirror();
     app.device.lifecycle.setActive(false);
     await recordTrack(app, 3);

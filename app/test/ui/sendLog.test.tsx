@@ -18,7 +18,7 @@ async function sendPositions(app, positionCount: number) {
   return fixes;
 }
 
-test('explains itself while it is empty', async () => {
+test('shows the empty state before the first request', async () => {
   await openSendLog(await createTestApp());
 
   expect(await screen.findByText('No requests yet')).toBeOnTheScreen();

@@ -194,17 +194,24 @@ describe('permissions', () => {
     expect(await screen.findByText(/^Recording \(Manual\)/)).toBeOnTheScreen();
   });
 
-  test('a denied location opens the settings and is read again on return', async () => {
-    const { app, pressButton } = await renderSetup({
-      seed: ({ device }) => (device.location.access.permission = 'denied'),
-    });
+  const denyLocation = ({ device }) => (device.location.access.permission = 'denied');
+
+  test('a denied location opens the settings', async () => {
+    const { app, pressButton } = await renderSetup({ seed: denyLocation });
+
     await pressButton('Location: Settings');
+
+    expect(app.device.ui.openedSettings).toEqual(['app']);
+  });
+
+  test('the location permission is read again on return to the foreground', async () => {
+    const { app } = await renderSetup({ seed: denyLocation });
+    await screen.findByRole('button', { name: 'Location: Settings' });
 
     app.device.location.access.permission = 'always';
     app.device.lifecycle.reopen();
 
     expect(await screen.findByText('Always')).toBeOnTheScreen();
-    expect(app.device.ui.openedSettings).toEqual(['app']);
   });
 
   test('a hidden health answer is not shown as allowed, and can be reviewed', async () => {

@@ -17,15 +17,15 @@ export function chooseWeighted<Value>(...choices: [number, Arbitrary<Value>][]):
   return fc.oneof(...choices.map(([weight, arbitrary]) => ({ weight, arbitrary })));
 }
 
-export function buildCoordinatesArbitrary(centre: Coordinates): Arbitrary<Coordinates> {
+export function buildCoordinatesArbitrary(center: Coordinates): Arbitrary<Coordinates> {
   return fc
     .tuple(fc.nat(AREA_RADIUS_M), fc.nat(359))
-    .map(([distanceM, bearingDegrees]) => offsetCoordinates(centre, distanceM, bearingDegrees));
+    .map(([distanceM, bearingDegrees]) => offsetCoordinates(center, distanceM, bearingDegrees));
 }
 
-/** The actions that create positions, workouts and photos around `centre`. */
-export function buildDataActions(centre: Coordinates): WeightedAction[] {
-  const start = buildCoordinatesArbitrary(centre);
+/** The actions that create positions, workouts and photos around `center`. */
+export function buildDataActions(center: Coordinates): WeightedAction[] {
+  const start = buildCoordinatesArbitrary(center);
   const pointCount = chooseWeighted([3, fc.integer({ min: 1, max: 6 })], [1, fc.constant(21)]);
   const line = fc.record({ start, bearingDegrees: fc.nat(359), pointCount });
   const lateSeries = fc.subarray(['route', 'heartRate']);

@@ -61,7 +61,7 @@ function checkItemsAreSettled({ history, server }: Phone): void {
   }
 }
 
-async function checkStatusIsTrue({ history, loadContext }: Phone): Promise<void> {
+async function checkStatusMatchesRows({ history, loadContext }: Phone): Promise<void> {
   const { counts, issues } = await loadStatus(await loadContext());
   for (const kind of ITEM_KINDS) {
     for (const [state, count] of Object.entries(counts[kind])) {
@@ -78,5 +78,5 @@ export async function checkDelivery(phone: Phone): Promise<void> {
   phone.server.requests.forEach((request) => checkRequest(phone.history, request));
   checkSourcesAreStored(phone.history);
   checkItemsAreSettled(phone);
-  await checkStatusIsTrue(phone);
+  await checkStatusMatchesRows(phone);
 }

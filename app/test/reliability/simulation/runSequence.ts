@@ -97,7 +97,10 @@ function createStepRunner(phone: Phone) {
 }
 
 /** Ends every fault. The user then does only what the Status screen asks for. */
-async function recover(phone: Phone, runner: ReturnType<typeof createStepRunner>): Promise<void> {
+async function recoverFromFaults(
+  phone: Phone,
+  runner: ReturnType<typeof createStepRunner>,
+): Promise<void> {
   const runAction = (action: ActionName, argument?: unknown) =>
     runner.runStep({ action, argument });
   phone.setInterruption(null);
@@ -146,7 +149,7 @@ export async function runSequence(
     for (const step of steps) {
       await runner.runStep(step);
     }
-    await recover(phone, runner);
+    await recoverFromFaults(phone, runner);
     await checkOutcome(phone);
     phone.device.loggedErrors.forEach(({ error }) => checkError(phone, error));
   } finally {

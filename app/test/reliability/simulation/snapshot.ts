@@ -34,23 +34,24 @@ export const EMPTY_SNAPSHOT: Snapshot = {
   zones: [],
 };
 
-function selectItems(kind: ItemKind, fields: string): string {
+function buildItemsSql(kind: ItemKind, fields: string): string {
   return `(SELECT json_group_array(json_object(
     'kind', '${kind}', 'id', id, 'state', state, 'lastError', last_error, ${fields})) FROM ${kind})`;
 }
 
-function countSamples(series: string): string {
+function buildSampleCountSql(series: string): string {
   return `(SELECT total(json_array_length(samples_json)) FROM workout_samples
     WHERE workout_id = id AND series = '${series}')`;
 }
 
 const WORKOUT_FIELDS = `'sourceKey', source_id, 'routeAvailability', route_availability,
-  'heartRateCount', ${countSamples('heartRate')}, 'routeCount', ${countSamples('route')}`;
+  'heartRateCount', ${buildSampleCountSql('heartRate')},
+  'routeCount', ${buildSampleCountSql('route')}`;
 
 const SNAPSHOT_QUERY = `SELECT mode, server_url AS serverUrl,
-  ${selectItems('positions', "'sourceKey', recorded_at_ms, 'lat', lat, 'lon', lon")} AS positions,
-  ${selectItems('workouts', WORKOUT_FIELDS)} AS workouts,
-  ${selectItems('photos', "'sourceKey', asset_key")} AS photos,
+  ${buildItemsSql('positions', "'sourceKey', recorded_at_ms, 'lat', lat, 'lon', lon")} AS positions,
+  ${buildItemsSql('workouts', WORKOUT_FIELDS)} AS workouts,
+  ${buildItemsSql('photos', "'sourceKey', asset_key")} AS photos,
   (SELECT json_group_array(json_object(
     'id', id, 'name', name, 'lat', lat, 'lon', lon, 'radiusM', radius_m)) FROM zones) AS zones
   FROM settings`;
