@@ -13,6 +13,7 @@ import {
   setMode,
   waitForIdle,
 } from '../seeding/seedData';
+import { pairInManualMode } from '../seeding/seedQueue';
 import type { Scenario, ScenarioApp } from './scenario';
 import { openTab, press, runAction, scrollTo, waitForText } from './steps';
 
@@ -100,7 +101,7 @@ const OVERVIEW_SCENARIOS: Scenario[] = [
       await seedDeliveredMorning(app);
     },
   },
-  buildSendScenario('sending', [204, 204, 'hang'], /^Sending: 43/),
+  buildSendScenario('sending', [204, 204, 'hang'], /^Sending · 43/),
   buildSendScenario('send-success', [], /^Sent 42/),
   buildSendScenario('send-partial', [204, 204, 204, 413], /^Sent 45 of/),
   buildSendScenario('send-failure', [new Error('Network request failed')], /^Nothing was sent/),
@@ -112,8 +113,7 @@ const OVERVIEW_SCENARIOS: Scenario[] = [
   {
     name: 'status-never-sent',
     async seed(app) {
-      await setMode(app, 'manual');
-      await pairServer(app);
+      await pairInManualMode(app);
       await recordTrack(app, 34, { speedMps: SPEEDS_MPS.walking });
     },
   },

@@ -30,7 +30,7 @@ test('saving a server delivers what was recorded before', async () => {
   const page = await launchApp({ server });
   await startRecording(page);
   await movePhone(page, 120);
-  await expectText(page, /2\spositions waiting/);
+  await expectText(page, /2\spositions\swaiting/);
 
   await openTab(page, 'Setup');
   await saveServer(page, server);

@@ -17,7 +17,7 @@ test('recorded positions wait in Manual mode until "Send now"', async () => {
   const page = await launchApp({ server });
   await setUpManualRecording(page, server);
   await movePhone(page, 120);
-  await expectText(page, /2\spositions waiting/);
+  await expectText(page, /2\spositions\swaiting/);
   expect(await fetchLatitudes(server)).toEqual([]);
 
   await pressButton(page, 'Send now');
@@ -90,7 +90,7 @@ test('the ride of the default scenario reaches the server', async () => {
   const server = await startServer();
   const page = await launchApp({ scenarioName: 'default', server });
   await waitUntil(async () => expect(await fetchFeatures(server, 'workout')).toHaveLength(1));
-  await expectText(page, /\b\d\spositions? waiting/);
+  await expectText(page, /\b\d\spositions?\swaiting/);
 
   await page.evaluate((waitMs) => window.preview!.device.clock.advance(waitMs), 15 * MINUTE_MS);
 

@@ -7,7 +7,7 @@ import { saveZone } from '../../src/services/saveZone';
 import { createTestApp } from '../support/createTestApp';
 import { renderApp } from '../support/renderApp';
 
-const waitForRemoval = (text) => waitFor(() => expect(screen.queryByText(text)).toBeNull());
+const waitForTextRemoval = (text) => waitFor(() => expect(screen.queryByText(text)).toBeNull());
 
 describe('mode', () => {
   test('plays a haptic on a change', async () => {
@@ -54,7 +54,7 @@ describe('Send now', () => {
 
     await pressButton('Send now');
 
-    await screen.findByRole('progressbar', { name: 'Sending: 5 of 6 items done' });
+    await screen.findByRole('progressbar', { name: 'Sending · 5 of 6 items' });
     expect(screen.getByRole('button', { name: 'Send now' })).toBeDisabled();
   });
 
@@ -68,6 +68,16 @@ describe('Send now', () => {
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
       expect.stringMatching(/^Sent 5\spositions/),
     );
+  });
+
+  test('hides its success toast after 4 seconds', async () => {
+    const { app, pressButton } = await renderManualQueue();
+    await pressButton('Send now');
+    await screen.findByText('Sent 5 positions, 1 photo');
+
+    app.device.clock.advance(4000);
+
+    await waitForTextRemoval('Sent 5 positions, 1 photo');
   });
 
   test('reports a partial result with its reason', async () => {
@@ -106,7 +116,7 @@ describe('Issues', () => {
 
     await pressButton('Try again: Server refused the token');
 
-    await waitForRemoval('Server refused the token');
+    await waitForTextRemoval('Server refused the token');
     expect(await screen.findByText('Sent 3 positions')).toBeOnTheScreen();
   });
 
@@ -184,7 +194,7 @@ describe('location permission', () => {
 
     await pressButton('Continue');
 
-    await waitForRemoval('Record in the background');
+    await waitForTextRemoval('Record in the background');
     expect(device.location.isStarted()).toBe(true);
   });
 
@@ -228,7 +238,7 @@ describe('workouts', () => {
 
     await pressButton(/^Dismiss/);
 
-    await waitForRemoval('Routes to add');
+    await waitForTextRemoval('Routes to add');
     expect((await app.loadStatus()).workoutsNeedingRouteConsent).toEqual([]);
   });
 });

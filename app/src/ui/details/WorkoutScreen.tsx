@@ -22,7 +22,7 @@ import { MissingDataCard } from './MissingDataCard';
 import { MissingItemScreen } from './MissingItemScreen';
 
 const EMPTY_ROUTE_REASONS: Record<RouteAvailability, string> = {
-  missing: 'Your health app has none for this workout. One that arrives soon is still added.',
+  missing: 'Your health app has no route for this workout yet.',
   needs_consent: 'Your health app needs your permission first. Tap “Add route” on Status.',
   declined: 'You chose not to add the route of this workout.',
   read: 'The whole route lies in your private zones, so it stays on this phone.',

@@ -9,7 +9,7 @@ import { buildGraticule, buildScaleBar, type Graticule } from './scaleMarks';
 const EDGE_MARGIN_PX = 14;
 /** The top corners hold the controls of the screens that embed the map. */
 const CONTROL_AREA_HEIGHT_PX = 48;
-const DEGREE_LABEL_LENGTH_PX = 60;
+const DEGREE_LABEL_LENGTH_PX = 66;
 const MAJOR_SPACING_PX = 170;
 
 function buildGridData({ meridians, parallels }: Graticule, { width, height }: Size): string {
@@ -57,7 +57,7 @@ export function GraticuleLayer({ viewport }: { viewport: Viewport }) {
           transform={transform}
           fill={colors.neutral}
           fontFamily={fontFamilies.regular}
-          fontSize={9}
+          fontSize={10}
         >
           {label}
         </SvgText>

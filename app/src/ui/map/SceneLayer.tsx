@@ -47,29 +47,29 @@ export function SceneLayer({ scene, viewport, colors }: SceneLayerProps) {
     .map(({ anchor, timeMs }) => ({ anchor, text: formatClockTime(timeMs, locale) }));
   const pathData = lines.map(buildPathData).join('');
   const marker = scene.marker && convertToScreen(scene.marker, viewport);
+  const circles = scene.circles.map(({ center, radius }) => ({
+    ...convertToScreen(center, viewport),
+    radiusPx: radius * viewport.scale,
+  }));
   const markers = endpoints.map(({ anchor }) => anchor).concat(marker ?? []);
 
   return (
     <G>
-      {scene.circles.map(({ center, radius }, index) => {
-        const { x, y } = convertToScreen(center, viewport);
-        return (
-          <Circle
-            key={index}
-            cx={x}
-            cy={y}
-            r={radius * viewport.scale}
-            fill={colors.circle}
-            fillOpacity={0.14}
-            stroke={colors.circle}
-            strokeWidth={1.5}
-            strokeDasharray="5 4"
-          />
-        );
-      })}
+      {circles.map(({ x, y, radiusPx }, index) => (
+        <Circle
+          key={index}
+          cx={x}
+          cy={y}
+          r={radiusPx}
+          fill={colors.circle}
+          fillOpacity={0.14}
+          stroke={colors.circle}
+          strokeWidth={1.5}
+          strokeDasharray="5 4"
+        />
+      ))}
       <G fill="none" strokeLinecap="round" strokeLinejoin="round">
-        <Path d={pathData} stroke={colors.track} strokeOpacity={0.06} strokeWidth={22} />
-        <Path d={pathData} stroke={colors.track} strokeOpacity={0.1} strokeWidth={14} />
+        <Path d={pathData} stroke={colors.track} strokeOpacity={0.13} strokeWidth={15} />
         <Path d={pathData} stroke={colors.outline} strokeWidth={7.5} />
         <Path d={pathData} stroke={colors.track} strokeWidth={4} />
       </G>
@@ -91,7 +91,7 @@ export function SceneLayer({ scene, viewport, colors }: SceneLayerProps) {
           <Circle cx={marker.x} cy={marker.y} r={8} stroke={colors.outline} strokeWidth={3} />
         </G>
       )}
-      {layOutLabels(labelRequests, { lines, markers }, viewport).map((box, index) => (
+      {layOutLabels(labelRequests, { lines, markers, circles }, viewport).map((box, index) => (
         <TimeLabel key={index} box={box} />
       ))}
     </G>

@@ -13,6 +13,10 @@ export type LabelRequest = { anchor: Point; text: string };
 
 export type LabelBox = Point & Size & { text: string };
 
+type ScreenCircle = Point & { radiusPx: number };
+
+type MapContent = { lines: Point[][]; markers: Point[]; circles?: ScreenCircle[] };
+
 /** Below, above, right and left of the anchor, in order of preference. */
 function listCandidateBoxes({ anchor, text }: LabelRequest): LabelBox[] {
   const width = text.length * CHARACTER_WIDTH_PX + 2 * LABEL_PADDING_PX;
@@ -44,14 +48,8 @@ function isInside(box: LabelBox, size: Size): boolean {
   return Math.min(...marginsPx) >= EDGE_MARGIN_PX;
 }
 
-function getMarkerBounds({ x, y }: Point): Point & Size {
-  const diameterPx = 2 * MARKER_RADIUS_PX;
-  return {
-    x: x - MARKER_RADIUS_PX,
-    y: y - MARKER_RADIUS_PX,
-    width: diameterPx,
-    height: diameterPx,
-  };
+function getCircleBounds({ x, y, radiusPx }: ScreenCircle): Point & Size {
+  return { x: x - radiusPx, y: y - radiusPx, width: 2 * radiusPx, height: 2 * radiusPx };
 }
 
 /** Compares with the bounding box of each line piece, which is exact enough to rank candidates. */
@@ -72,16 +70,18 @@ function countCoveredPieces(box: LabelBox, lines: Point[][]): number {
   return coveredCount;
 }
 
-/** A label covers no marker, no other label and the least of `lines`, or it is omitted. */
+/** A label covers no marker, zone or other label, and the least of `lines`, or it is omitted. */
 export function layOutLabels(
   requests: LabelRequest[],
-  { lines, markers }: { lines: Point[][]; markers: Point[] },
+  { lines, markers, circles = [] }: MapContent,
   size: Size,
 ): LabelBox[] {
-  const markerBounds = markers.map(getMarkerBounds);
+  const markerCircles = markers.map((marker) => ({ ...marker, radiusPx: MARKER_RADIUS_PX }));
+  // A time inside a private zone would read as a position that was stored there.
+  const circleBounds = [...markerCircles, ...circles].map(getCircleBounds);
   const boxes: LabelBox[] = [];
   for (const request of requests) {
-    const obstacles = [...markerBounds, ...boxes];
+    const obstacles = [...circleBounds, ...boxes];
     const [best] = listCandidateBoxes(request)
       .filter((box) => isInside(box, size) && !obstacles.some((other) => isOverlapping(box, other)))
       .map((box) => ({ box, coveredCount: countCoveredPieces(box, lines) }))

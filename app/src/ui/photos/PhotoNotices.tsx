@@ -19,7 +19,7 @@ export function PhotoNotices() {
       {storageIssue && (
         <Notice
           icon={HardDrive}
-          tone="warning"
+          tone="danger"
           title={storageIssue.title}
           message={storageIssue.message}
         />

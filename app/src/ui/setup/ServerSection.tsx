@@ -56,7 +56,7 @@ export function ServerSection({ form, test, issue, onTestPress }: ServerSectionP
             <TextField
               field={field}
               label="Server URL"
-              placeholder="Your server’s address"
+              placeholder="Server address"
               keyboardType="url"
               warning={findUrlWarning(form)}
               nextFieldName="token"
@@ -68,21 +68,18 @@ export function ServerSection({ form, test, issue, onTestPress }: ServerSectionP
             <TextField field={field} label="Token" placeholder="Paste your token" isSecret />
           )}
         </form.Field>
+        {issue && !isTestCurrent && <ServerIssueNotice issue={issue} />}
         <Button
           label="Test connection"
           variant="tinted"
           isDisabled={isTestCurrent && test.isPending}
           onPress={onTestPress}
         />
-        {isTestCurrent ? (
-          <ConnectionResults test={test} />
-        ) : (
-          issue && <ServerIssueNotice issue={issue} />
-        )}
+        {isTestCurrent && <ConnectionResults test={test} />}
       </Card>
       {form.savedValues.serverUrl === '' && (
         <Text variant="detail" color="neutral" style={styles.note}>
-          If your server shows a pairing code, scan it with the camera instead.
+          If your server shows a pairing code, scan it with your phone’s Camera app.
         </Text>
       )}
     </Section>

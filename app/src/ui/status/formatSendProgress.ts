@@ -6,5 +6,5 @@ export function formatSendProgress(progress: Progress, locale: LocalePreferences
   const total = formatCount(progress.totalCount, 'item', locale);
   return progress.completedCount === 0
     ? `Sending ${total}`
-    : `Sending: ${formatNumber(progress.completedCount, locale)} of ${total} done`;
+    : `Sending · ${formatNumber(progress.completedCount, locale)} of ${total}`;
 }
