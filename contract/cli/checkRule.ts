@@ -1,8 +1,10 @@
-import { REQUEST_TIMEOUT_MS, TOLERATED_CONNECTION_TEST_STATUSES } from '../src/index.ts';
+import {
+  isHtmlDocument,
+  REQUEST_TIMEOUT_MS,
+  TOLERATED_CONNECTION_TEST_STATUSES,
+} from '../src/index.ts';
 import type { Rule } from './contractRules.ts';
 import type { Payload } from './sampleRequests.ts';
-
-const HTML_DOCUMENT_PATTERN = /^\s*(<!--.*?-->\s*)*<(!doctype html|html|head|body)\b/is;
 
 export type Target = { serverUrl: string; token: string };
 export type RuleResult = { outcome: 'PASS' } | { outcome: 'WARN' | 'FAIL'; message: string };
@@ -41,7 +43,7 @@ function findRoutingError({ status, headers, bodyText }: ServerResponse): string
   if (status === 404 || status === 405) {
     return `Received ${status}. Add this POST route, or correct the path in --server-url.`;
   }
-  if (isSuccess(status) && HTML_DOCUMENT_PATTERN.test(bodyText)) {
+  if (isSuccess(status) && isHtmlDocument(bodyText)) {
     return `Received ${status} with an HTML page, which the app takes for a login page. Answer with an empty, JSON or plain text body.`;
   }
   return null;

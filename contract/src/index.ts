@@ -1,4 +1,5 @@
 export * from './credentials.ts';
+export * from './htmlDocument.ts';
 export * from './limits.ts';
 export * from './pairingLink.ts';
 export * from './routes.ts';

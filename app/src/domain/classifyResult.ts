@@ -1,9 +1,8 @@
-import { TOLERATED_CONNECTION_TEST_STATUSES } from '@trip-recorder/contract';
+import { isHtmlDocument, TOLERATED_CONNECTION_TEST_STATUSES } from '@trip-recorder/contract';
 
 import {
   describeRequestResult,
   isClientErrorStatus,
-  isHtmlDocument,
   isSuccessStatus,
   type RequestResult,
 } from './requestResult';

@@ -1,4 +1,4 @@
-import { REQUEST_TIMEOUT_MS } from '@trip-recorder/contract';
+import { isHtmlDocument, REQUEST_TIMEOUT_MS } from '@trip-recorder/contract';
 
 import { SECOND_MS } from './time';
 
@@ -18,9 +18,6 @@ export type RequestResult =
 
 const MAX_TARGET_LENGTH = 100;
 
-const HTML_TAG_PATTERN =
-  /<(!doctype\s+html|html|head|body|meta|title|script|style|iframe|form|div|h1|p|br|a|b)[\s/>]/i;
-
 const NETWORK_ERROR_MESSAGES: Record<NetworkErrorCause, string> = {
   certificate: 'The server’s certificate is not trusted or could not be checked.',
   dns: 'The server’s name could not be found.',
@@ -37,11 +34,6 @@ const STATUS_MESSAGES: Record<number, string> = {
   415: 'The server does not take this format',
   429: 'The server asked to slow down',
 };
-
-/** Decides by the body, because servers also label a plain `OK` as `text/html`. */
-export function isHtmlDocument(bodyText: string): boolean {
-  return bodyText.trimStart().startsWith('<') && HTML_TAG_PATTERN.test(bodyText);
-}
 
 export function isSuccessStatus(status: number): boolean {
   return status >= 200 && status < 300;

@@ -1,10 +1,11 @@
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 
 import {
   createExpoPhotoFiles,
   deleteIfPresent,
   getPhotoDirectory,
 } from '../../../src/adapters/photos/expoPhotoFiles';
+import { addCleanup } from '../../support/cleanup';
 
 // The Jest preset backs expo-file-system with an in-memory file system.
 const photoFiles = createExpoPhotoFiles();
@@ -41,4 +42,15 @@ test('deletes only the named file', async () => {
 
 test('ignores the deletion of a missing file', async () => {
   await expect(photoFiles.deleteFile('missing.jpg')).resolves.toBeUndefined();
+});
+
+test('reads a file after an update has moved the document directory', async () => {
+  writePhoto('a.jpg');
+  const movedDocuments = new Directory(Paths.cache, 'new-container');
+  movedDocuments.create();
+  await getPhotoDirectory().move(movedDocuments);
+  const documentGetter = jest.spyOn(Paths, 'document', 'get').mockReturnValue(movedDocuments);
+  addCleanup(() => documentGetter.mockRestore());
+
+  expect(Array.from(await photoFiles.readFile('a.jpg'))).toEqual([1, 2, 3]);
 });
