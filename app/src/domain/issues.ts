@@ -143,7 +143,7 @@ export function buildItemsFailedIssue(failedCount: number): Issue {
   return {
     code: 'items_failed',
     title: isSingle ? 'An item could not be sent' : 'Some items could not be sent',
-    message: `${isSingle ? 'It stays' : 'They stay'} on this phone. The\u00a0Queue\u00a0shows\u00a0why.`,
+    message: `${isSingle ? 'It stays' : 'They stay'} on this phone. The Queue shows the reason.`,
     fixAction: 'retry',
   };
 }

@@ -26,7 +26,7 @@ function describeWaiting({ counts, isOnline }: StatusFacts, locale: LocalePrefer
   };
   // No send takes failed items, so "waiting" would contradict the disabled "Send now".
   const suffix = countAllInState(counts, 'failed') === waitingCount ? 'failed' : 'waiting';
-  return `${formatItemCounts(waitingCounts, locale)}${NO_BREAK_SPACE}${suffix}`;
+  return `${formatItemCounts(waitingCounts, locale)} ${suffix}`;
 }
 
 export function buildSummary(facts: StatusFacts, locale: LocalePreferences): Summary {
